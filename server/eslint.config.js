@@ -1,0 +1,23 @@
+import js from '@eslint/js';
+import globals from 'globals';
+
+export default [
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-shadow': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: ['**/dev/*', '**/test/*'] }],
+    },
+  },
+];
