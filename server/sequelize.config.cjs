@@ -1,0 +1,1 @@
+module.exports = { dialect: 'postgres', use_env_variable: 'DATABASE_URL' };
