@@ -1,0 +1,4 @@
+export const serializePage = (page, serializeItem) => ({
+  items: page.items.map(serializeItem),
+  nextCursor: page.nextCursor,
+});
