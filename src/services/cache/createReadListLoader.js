@@ -1,0 +1,59 @@
+import { difference } from 'es-toolkit';
+import {
+  mergeMangaDetail,
+  mergeReadEntries,
+  removeReadEntries,
+} from '../../stores/cache/recordUpdates';
+import { logUnexpectedError } from '../api/ApiError';
+
+const READ_LIST_PAGE_SIZE = 500;
+
+const completeReadList = (cache, listedMangaIds) => {
+  const unlistedMangaIds = difference(Object.keys(cache.readEntriesByMangaId), listedMangaIds);
+  return { ...removeReadEntries(cache, unlistedMangaIds), isReadListComplete: true };
+};
+
+export const createReadListLoader = ({ api, cacheWriter }) => {
+  const setHasFailed = (hasReadListFailed) =>
+    cacheWriter.applyUpdate((cache) => ({ ...cache, hasReadListFailed }));
+
+  const loadPage = (cursor) =>
+    cacheWriter.fetchAndMerge(
+      () =>
+        api.GET('/read-entries', { params: { query: { limit: READ_LIST_PAGE_SIZE, ...cursor } } }),
+      (cache, { data }) => mergeReadEntries(cache, data.items),
+    );
+
+  const loadAllPages = async () => {
+    const listedMangaIds = [];
+    let cursor = null;
+    do {
+      const { data: page } = await loadPage(cursor);
+      listedMangaIds.push(...page.items.map((readEntry) => readEntry.manga.id));
+      cursor = page.nextCursor;
+    } while (cursor);
+    return listedMangaIds;
+  };
+
+  /** Loads every page, showing each as it arrives, so that counts and the offline list are whole. */
+  const loadReadList = async () => {
+    setHasFailed(false);
+    try {
+      await cacheWriter.fetchAndMerge(loadAllPages, completeReadList);
+    } catch (error) {
+      logUnexpectedError(error);
+      if (error.code !== 'cancelled') {
+        setHasFailed(true);
+      }
+    }
+  };
+
+  /** Loads one manga with the user's entry for it. */
+  const loadMangaDetail = (mangaId) =>
+    cacheWriter.fetchAndMerge(
+      () => api.GET('/manga/{id}', { params: { path: { id: mangaId } } }),
+      (cache, { data }) => mergeMangaDetail(cache, data),
+    );
+
+  return { loadReadList, loadMangaDetail };
+};

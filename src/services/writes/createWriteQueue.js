@@ -1,0 +1,132 @@
+import { createLocalId } from '../../utils/createLocalId';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
+import { logUnexpectedError } from '../api/ApiError';
+import { sendWrite } from './sendWrite';
+
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const MAX_SERVER_ERROR_COUNT = 5;
+
+const isRefusal = ({ status }) =>
+  status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
+
+// These failures say nothing about the write, so even an awaited write stays queued.
+const isDeferral = ({ code }) => ['no_connection', 'unauthorized', 'cancelled'].includes(code);
+
+/**
+ * Sends the persisted writes one at a time, in order.
+ * `onRejected(write, error, { isAwaited })` runs for a write that leaves the queue unsent.
+ */
+export const createWriteQueue = (dependencies) => {
+  const { api, cacheStore, cacheWriter, pendingWritesStore, networkStore, onRejected } =
+    dependencies;
+  const resolversByWriteId = new Map();
+  let isRunning = false;
+  let isFlushing = false;
+  let failureCount = 0;
+  let retryTimer;
+
+  const getWrites = () => pendingWritesStore.getState().writes;
+  const setWrites = (writes) => pendingWritesStore.setState({ writes });
+  const removeWrite = (write) => setWrites(getWrites().filter(({ id }) => id !== write.id));
+
+  const reportOutcome = (write, outcome) => {
+    resolversByWriteId.get(write.id)?.(outcome);
+    resolversByWriteId.delete(write.id);
+  };
+
+  const rejectWrite = (write, error) => {
+    onRejected(write, error, { isAwaited: resolversByWriteId.has(write.id) });
+    removeWrite(write);
+    reportOutcome(write, 'rejected');
+  };
+
+  /** Returns how many 500 responses `write` has received, including this one. */
+  const countServerError = (write) => {
+    const countedWrite = { ...write, serverErrorCount: write.serverErrorCount + 1 };
+    setWrites(getWrites().map((queued) => (queued.id === write.id ? countedWrite : queued)));
+    return countedWrite.serverErrorCount;
+  };
+
+  /** Confirms or rejects `write`. Throws if it must be retried. */
+  const settleWrite = async (write) => {
+    try {
+      cacheWriter.applyConfirmedUpdate(await sendWrite(api, write, cacheStore.getState()));
+      removeWrite(write);
+      reportOutcome(write, 'confirmed');
+    } catch (error) {
+      const isLastAttempt =
+        error.status === 500 && countServerError(write) >= MAX_SERVER_ERROR_COUNT;
+      if (!isRefusal(error) && !isLastAttempt) {
+        throw error;
+      }
+      rejectWrite(write, error);
+    }
+  };
+
+  const releaseAwaitedWrites = (error) => {
+    for (const write of getWrites().filter(({ id }) => resolversByWriteId.has(id))) {
+      if (isDeferral(error)) {
+        reportOutcome(write, 'queued');
+      } else {
+        rejectWrite(write, error);
+      }
+    }
+  };
+
+  const flushWrites = async () => {
+    if (isFlushing || !networkStore.getState().isOnline) {
+      return;
+    }
+    clearTimeout(retryTimer);
+    isFlushing = true;
+    try {
+      while (isRunning && getWrites().length > 0) {
+        await settleWrite(getWrites()[0]);
+        failureCount = 0;
+      }
+    } catch (error) {
+      logUnexpectedError(error);
+      releaseAwaitedWrites(error);
+      failureCount += 1;
+      if (isRunning) {
+        retryTimer = setTimeout(flushWrites, error.retryAfterMs || getRetryDelayMs(failureCount));
+      }
+    } finally {
+      isFlushing = false;
+    }
+  };
+
+  /** Appends a write. A setLike replaces the queued setLike for the same review. */
+  const enqueueWrite = (fields) => {
+    const createdAt = new Date().toISOString();
+    const write = { ...fields, id: createLocalId(), createdAt, serverErrorCount: 0 };
+    const isReplaced = (queued) => write.type === 'setLike' && queued.reviewId === write.reviewId;
+    setWrites([...getWrites().filter((queued) => !isReplaced(queued)), write]);
+    flushWrites();
+    return write;
+  };
+
+  /**
+   * Appends a write that the user waits for. While online it gets one attempt: a failure rejects
+   * it, so that text which the user then abandons is never published later.
+   * @returns {Promise<'confirmed' | 'queued' | 'rejected'>}
+   */
+  const enqueueAwaitedWrite = async (fields) => {
+    const write = enqueueWrite(fields);
+    if (!networkStore.getState().isOnline) {
+      return 'queued';
+    }
+    return new Promise((resolve) => resolversByWriteId.set(write.id, resolve));
+  };
+
+  /** Allows sending until the returned function is called. */
+  const startQueue = () => {
+    isRunning = true;
+    return () => {
+      isRunning = false;
+      clearTimeout(retryTimer);
+    };
+  };
+
+  return { enqueueWrite, enqueueAwaitedWrite, flushWrites, startQueue };
+};

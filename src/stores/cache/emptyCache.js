@@ -1,0 +1,22 @@
+/** The cache holds only what the server confirmed, with each record stored once. */
+export const EMPTY_CACHE = {
+  me: null,
+  mangaById: {},
+  /** Other users' reviews. The user's own review is part of its read entry. */
+  reviewsById: {},
+  /** Values are `{ mangaId, review, updatedAt }`. */
+  readEntriesByMangaId: {},
+  isReadListComplete: false,
+  hasReadListFailed: false,
+  listsByKey: {},
+};
+
+export const EMPTY_LIST = {
+  items: [],
+  nextCursor: null,
+  pageCount: 0,
+  /** The query parameters that `items` were loaded with. */
+  query: undefined,
+  /** "loading", "loaded", "failed", "loadingMore" or "loadMoreFailed". */
+  status: 'loading',
+};

@@ -1,0 +1,3 @@
+import { logger } from 'react-native-logs';
+
+export default logger.createLogger({ severity: 'info' });
