@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useSheet } from '../../hooks/useSheet';
+import ConfirmSheet from '../overlays/ConfirmSheet';
+
+/** Asks before the user leaves a screen that `hasChanges`. */
+const DiscardChangesSheet = ({ hasChanges }) => {
+  const navigation = useNavigation();
+  const sheet = useSheet();
+  usePreventRemove(hasChanges, ({ data }) => sheet.open(data.action));
+
+  return (
+    <ConfirmSheet
+      sheet={sheet}
+      title="Discard what you typed?"
+      message="It hasn't been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(sheet.subject)}
+    />
+  );
+};
+
+export default DiscardChangesSheet;

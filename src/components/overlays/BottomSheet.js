@@ -1,0 +1,41 @@
+import { noop } from 'es-toolkit';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { colors } from '../../styles/theme';
+import SheetPanel from './SheetPanel';
+import ToastOutlet from './ToastOutlet';
+
+/** Closes by backdrop, drag or Android back. Without `onClose` it cannot be dismissed. */
+const BottomSheet = ({ isOpen, onClose, children }) => (
+  <Modal
+    visible={isOpen}
+    transparent
+    animationType="fade"
+    statusBarTranslucent
+    navigationBarTranslucent
+    onRequestClose={onClose ?? noop}
+  >
+    {/* A modal is a separate native window, with its own gesture root and toast outlet. */}
+    <GestureHandlerRootView style={styles.backdrop}>
+      {onClose && (
+        <Pressable
+          role="button"
+          aria-label="Dismiss sheet"
+          onPress={onClose}
+          style={styles.dismissArea}
+        />
+      )}
+      <SheetPanel isOpen={isOpen} onClose={onClose}>
+        {children}
+      </SheetPanel>
+      {isOpen && <ToastOutlet />}
+    </GestureHandlerRootView>
+  </Modal>
+);
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  dismissArea: { flex: 1 },
+});
+
+export default BottomSheet;

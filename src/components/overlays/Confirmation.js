@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { spacing } from '../../styles/theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import Notice from '../Notice';
+
+/** Sheet content that confirms a destructive action. It stays open if `onConfirm` rejects. */
+const Confirmation = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onClose,
+}) => {
+  const confirmAction = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+
+  return (
+    <>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <AppText color="textBody" style={styles.message}>
+        {message}
+      </AppText>
+      {confirmAction.errorMessage && <Notice message={confirmAction.errorMessage} />}
+      <Button
+        isLarge
+        isDestructive
+        label={confirmLabel}
+        isBusy={confirmAction.isRunning}
+        onPress={confirmAction.run}
+      />
+      <Button isLarge variant="text" label={cancelLabel} onPress={onClose} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});
+
+export default Confirmation;

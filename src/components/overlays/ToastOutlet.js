@@ -1,0 +1,18 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { sizes, spacing } from '../../styles/theme';
+import ToastCard from './ToastCard';
+
+const TOAST_CONFIG = {
+  card: ({ props, isVisible, hide }) =>
+    props.toast && <ToastCard toast={props.toast} isVisible={isVisible} onHide={hide} />,
+};
+
+/** Where toasts are drawn. The library uses the outlet that was mounted last. */
+const ToastOutlet = () => {
+  const insets = useSafeAreaInsets();
+  const bottomOffset = insets.bottom + sizes.tabBar + spacing.md;
+  return <Toast type="card" config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+};
+
+export default ToastOutlet;

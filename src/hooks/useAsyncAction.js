@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+import { logUnexpectedError } from '../services/api/ApiError';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { useServices } from './useServices';
+
+/**
+ * Tracks a user-started `action`. `run` ignores calls while the action is running, and reports a
+ * failure in `errorMessage`, or in a toast with `showsErrorToast`.
+ */
+export const useAsyncAction = (action, { showsErrorToast = false } = {}) => {
+  const { showToast } = useServices();
+  const [isRunning, setIsRunning] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+  // A second press can arrive before the state update renders.
+  const isRunningRef = useRef(false);
+
+  const run = async (...parameters) => {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setErrorMessage(null);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      logUnexpectedError(error);
+      const message = getErrorMessage(error.code);
+      if (showsErrorToast) {
+        showToast({ tone: 'danger', message });
+      } else {
+        setErrorMessage(message);
+      }
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  };
+
+  return { run, isRunning, errorMessage };
+};

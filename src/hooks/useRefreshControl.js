@@ -1,0 +1,17 @@
+import { RefreshControl } from 'react-native';
+import { colors } from '../styles/theme';
+import { useAsyncAction } from './useAsyncAction';
+
+/** Returns a scroll view's `refreshControl`, which spins only for a pull. */
+export const useRefreshControl = (onRefresh) => {
+  const refresh = useAsyncAction(onRefresh);
+  return (
+    <RefreshControl
+      refreshing={refresh.isRunning}
+      onRefresh={refresh.run}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surfaceRaised}
+    />
+  );
+};
