@@ -1,0 +1,58 @@
+import Card from '../components/Card';
+import IconBullet from '../components/IconBullet';
+import Screen from '../components/layout/Screen';
+import ScrollContent from '../components/layout/ScrollContent';
+import Section from '../components/layout/Section';
+import StackHeader from '../components/layout/StackHeader';
+import { useServices } from '../hooks/useServices';
+
+const RulesScreen = () => {
+  const { supportEmail } = useServices();
+  return (
+    <Screen>
+      <StackHeader title="Rules and privacy" />
+      <ScrollContent>
+        <Section label="Community rules">
+          <Card>
+            <IconBullet icon="eye-off-outline">
+              Spoil only the manga you're reviewing. Everyone sees your nickname, so keep spoilers
+              out of it.
+            </IconBullet>
+            <IconBullet icon="hand-heart-outline">
+              No abuse, hate, sexual content, spam or piracy links.
+            </IconBullet>
+            <IconBullet icon="shield-account-outline">
+              Operators read reports, and may delete reviews or ban and delete accounts that break
+              these rules.
+            </IconBullet>
+          </Card>
+        </Section>
+        <Section label="Privacy">
+          <Card>
+            <IconBullet icon="incognito">
+              We never ask for your name, email or phone number. There are no ads and no trackers.
+            </IconBullet>
+            <IconBullet icon="database-outline">
+              We store your nickname, list, reviews, likes, notifications and their settings,
+              requests, reports and blocks, under a random account ID.
+            </IconBullet>
+            <IconBullet icon="account-eye-outline">
+              Other readers see your nickname on your reviews, and when you like theirs. Only
+              operators see your account ID.
+            </IconBullet>
+            <IconBullet icon="web">
+              To limit abuse, we keep a scrambled copy of your network address for a few hours after
+              you join or restore. Covers load from other websites, which see that address.
+            </IconBullet>
+            <IconBullet icon="trash-can-outline">
+              You can export your list or delete your account in Settings. Questions go to{' '}
+              {supportEmail}.
+            </IconBullet>
+          </Card>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default RulesScreen;

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import HalftonePanel from '../../components/HalftonePanel';
+import Notice from '../../components/Notice';
+import SectionLabel from '../../components/SectionLabel';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+
+const RecoveryCodeCard = () => {
+  const { api, clipboard, showToast } = useServices();
+  const [recoveryCode, setRecoveryCode] = useState(null);
+
+  const createCode = useAsyncAction(async () => {
+    const { data } = await api.POST('/me/recovery-code');
+    setRecoveryCode(data.recoveryCode);
+  });
+
+  const copyCode = () => {
+    clipboard.copyText(recoveryCode);
+    showToast({ message: 'Code copied' });
+  };
+
+  return (
+    <Card>
+      <SectionLabel label="Your recovery code" />
+      <HalftonePanel>
+        <AppText
+          selectable
+          isCentered
+          aria-hidden={!recoveryCode}
+          variant="code"
+          color={recoveryCode ? 'accent' : 'textMuted'}
+        >
+          {recoveryCode ?? '••••-••••-••••-••••'}
+        </AppText>
+      </HalftonePanel>
+      <AppText variant="caption" color="textMuted">
+        Shown once. Making a new code cancels {recoveryCode ? 'this one' : 'any earlier one'}.
+      </AppText>
+      {createCode.errorMessage && <Notice message={createCode.errorMessage} />}
+      {recoveryCode ? (
+        <Button
+          isLarge
+          variant="primary"
+          icon="content-copy"
+          label="Copy code"
+          onPress={copyCode}
+        />
+      ) : (
+        <Button
+          isLarge
+          variant="primary"
+          icon="key-outline"
+          label="Make a code"
+          isBusy={createCode.isRunning}
+          onPress={createCode.run}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default RecoveryCodeCard;

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import Notice from '../../components/Notice';
+import { useDraftsStore } from '../../hooks/useStores';
+
+const DraftNotice = ({ mangaId }) => {
+  const navigation = useNavigation();
+  const hasDraft = useDraftsStore((state) => mangaId in state.draftsByMangaId);
+  if (!hasDraft) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="file-document-edit-outline"
+      color="warning"
+      message="You have a draft that hasn't been sent."
+      action={{ label: 'Open draft', onPress: () => navigation.navigate('Compose', { mangaId }) }}
+    />
+  );
+};
+
+export default DraftNotice;

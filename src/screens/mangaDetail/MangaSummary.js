@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Cover from '../../components/manga/Cover';
+import { useCacheStore, usePendingWritesStore } from '../../hooks/useStores';
+import { selectReaderCount } from '../../stores/selectors';
+import { shadows, spacing } from '../../styles/theme';
+import { countCharacters, formatQuantity } from '../../utils/text';
+
+const MAX_HEADING_LENGTH = 48;
+
+const MangaSummary = ({ manga, isRead }) => {
+  const writes = usePendingWritesStore((state) => state.writes);
+  const readerCount = useCacheStore((cache) => selectReaderCount(cache, writes, manga.id));
+  const isLongTitle = countCharacters(manga.title) > MAX_HEADING_LENGTH;
+
+  return (
+    <View style={styles.summary}>
+      <Cover title={manga.title} coverUrl={manga.coverUrl} size="large" style={styles.cover} />
+      <View style={styles.details}>
+        <AppText role="heading" variant={isLongTitle ? 'itemTitle' : 'heading'}>
+          {manga.title}
+        </AppText>
+        {manga.author !== '' && (
+          <AppText variant="bodySmall" color="textBody">
+            {manga.author}
+          </AppText>
+        )}
+        <View style={styles.badges}>
+          {readerCount !== undefined && (
+            <Badge icon="account-multiple" label={formatQuantity(readerCount, 'reader')} />
+          )}
+          {isRead && <Badge icon="check" color="success" label="Read" />}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.sm },
+  cover: { alignSelf: 'flex-start', boxShadow: shadows.floating },
+  details: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    minHeight: 24,
+    marginTop: spacing.sm,
+  },
+});
+
+export default MangaSummary;
