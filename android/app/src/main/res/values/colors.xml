@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0E1024</color>
+</resources>
