@@ -1,5 +1,6 @@
 // Transactions avoid deadlocks by locking in one order: user, reviews, manga, and by id within a
 // table. NO KEY UPDATE does not conflict with foreign key checks on the row; UPDATE would deadlock.
+// A review's lock also guards its likes and reports.
 import { Transaction } from 'sequelize';
 import { createNotFoundError, createUnauthorizedError } from '../errors.js';
 

@@ -3,13 +3,19 @@ import { lockRows, runUserTransaction } from '../database/locks.js';
 
 /** Deletes a locked `user` and corrects the counters. Foreign keys cascade to the user's rows. */
 export const deleteUser = async (database, user, transaction) => {
-  const { Block, Like, Manga, Notification, ReadEntry, Review } = database;
+  const { Block, Like, Manga, Notification, ReadEntry, Report, Review } = database;
   const userId = user.id;
 
   const likes = await Like.findAll({ where: { userId }, raw: true, transaction });
   const likedReviewIds = likes.map((like) => like.reviewId);
-  await lockRows(Review, { [Op.or]: { userId, id: likedReviewIds } }, transaction);
-  await Review.decrement('likeCount', { where: { id: likedReviewIds }, transaction });
+  const reports = await Report.findAll({ where: { userId }, raw: true, transaction });
+  const referencedReviewIds = [...likedReviewIds, ...reports.map((report) => report.reviewId)];
+  await lockRows(Review, { [Op.or]: { userId, id: referencedReviewIds } }, transaction);
+  // A review that was erased while this transaction waited for its lock has likeCount 0.
+  await Review.decrement('likeCount', {
+    where: { id: likedReviewIds, deleted: false },
+    transaction,
+  });
 
   const readEntries = await ReadEntry.findAll({ where: { userId }, raw: true, transaction });
   const readMangaIds = readEntries.map((readEntry) => readEntry.mangaId);

@@ -34,5 +34,11 @@ export const pollPushMessages = async (database, pushListener, { user, timeoutMs
 export const acknowledgePushMessage = (database, userId, messageId) =>
   database.PushMessage.destroy({ where: { id: messageId, recipientId: userId } });
 
+// SKIP LOCKED prevents a deadlock with an account deletion that cascades to the same rows.
 export const deleteExpiredPushMessages = (database) =>
-  database.PushMessage.destroy({ where: { createdAt: { [Op.lte]: getExpiryCutoff() } } });
+  database.sequelize.query(
+    `DELETE FROM push_messages WHERE id IN (
+       SELECT id FROM push_messages WHERE created_at <= $cutoff FOR UPDATE SKIP LOCKED
+     )`,
+    { bind: { cutoff: getExpiryCutoff() } },
+  );

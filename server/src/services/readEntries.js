@@ -67,9 +67,11 @@ const createReadEntries = async (database, { userId, mangaIds, source }, transac
 /** Without `text` this is "Read it", which leaves an existing entry and its review unchanged. */
 export const saveReadEntry = (database, userId, mangaId, { text, reviewIds = [] }) =>
   runUserTransaction(database, userId, async (user, transaction) => {
+    const where = { userId, mangaId };
+    // The lock order requires the review before the manga.
+    await lockRows(database.Review, { ...where, deleted: false }, transaction);
     // KEY SHARE prevents the manga's deletion without blocking other readers' counter updates.
     await getManga(database, mangaId, { lock: Transaction.LOCK.KEY_SHARE, transaction });
-    const where = { userId, mangaId };
     const isNewEntry = (await database.ReadEntry.count({ where, transaction })) === 0;
 
     const hasText = text !== undefined;

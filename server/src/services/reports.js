@@ -1,4 +1,4 @@
-import { runUserTransaction } from '../database/locks.js';
+import { lockRows, runUserTransaction } from '../database/locks.js';
 import { lockOtherUsersReview } from './reviews.js';
 
 export const reportReview = (database, userId, reviewId, reason) =>
@@ -8,7 +8,10 @@ export const reportReview = (database, userId, reviewId, reason) =>
   });
 
 export const dismissReports = (database, reviewId) =>
-  database.Report.destroy({ where: { reviewId } });
+  database.sequelize.transaction(async (transaction) => {
+    await lockRows(database.Review, { id: reviewId }, transaction);
+    await database.Report.destroy({ where: { reviewId }, transaction });
+  });
 
 export const countReportedReviews = (database) =>
   database.Report.count({ distinct: true, col: 'reviewId' });
