@@ -24,9 +24,10 @@ module.exports = {
         keywords text[] NOT NULL DEFAULT '{}',
         cover_url text,
         reader_count integer NOT NULL DEFAULT 0 CHECK (reader_count >= 0),
-        created_at timestamptz(3) NOT NULL,
-        UNIQUE (title_lower, author_lower)
+        created_at timestamptz(3) NOT NULL
       );
+      -- A normalized title and author can exceed the 2,704 bytes of a B-tree entry.
+      CREATE UNIQUE INDEX manga_identity ON manga (md5(title_lower), md5(author_lower));
       CREATE INDEX manga_by_popularity ON manga (reader_count DESC, char_length(title), id);
 
       CREATE TABLE read_entries (

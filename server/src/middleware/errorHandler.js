@@ -1,6 +1,5 @@
 import { ConnectionError } from 'sequelize';
 import { RequestError } from '../errors.js';
-import { createFileTooLargeError } from '../parsers/readListLimits.js';
 
 // SQLSTATE classes 08 (connection) and 57P (shutdown), and socket errors.
 const CONNECTION_FAILURE_CODE = /^(08|57P|ECONN|EPIPE|ETIMEDOUT)/;
@@ -21,9 +20,6 @@ const convertClientError = (error) => {
   if (error.type === 'entity.too.large') {
     const message = `The request body must be at most ${error.limit} bytes`;
     return new RequestError(413, 'payload_too_large', message);
-  }
-  if (error.status === 413) {
-    return createFileTooLargeError();
   }
   const code = error.status === 404 ? 'not_found' : 'invalid_request';
   return new RequestError(error.status, code, error.message);
