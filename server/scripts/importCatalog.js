@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseCatalogFile } from '../src/parsers/parseCatalogFile.js';
+import { CATALOG_COLUMN_NAMES, parseCatalogFile } from '../src/parsers/parseCatalogFile.js';
 import { importCatalog } from '../src/services/catalogImport.js';
 import { runScript } from './runScript.js';
 
@@ -20,7 +20,12 @@ const parseArguments = () => {
 
 await runScript(async (database) => {
   const { filePath, isDryRun } = parseArguments();
-  const { rows, errors } = parseCatalogFile(await readFile(filePath));
+  const { rows, errors, ignoredColumnNames } = parseCatalogFile(await readFile(filePath));
+  if (ignoredColumnNames.length > 0) {
+    console.warn(
+      `Ignored columns: ${ignoredColumnNames.join(', ')}. The known columns are ${CATALOG_COLUMN_NAMES.join(', ')}.`,
+    );
+  }
   if (errors.length > 0) {
     throw new Error([...errors, 'Nothing was imported.'].join('\n'));
   }

@@ -1,8 +1,10 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import { isStorableText } from '../utils/text.js';
 import { decodeText } from './decodeText.js';
 import { parseTitleTable } from './parseTitleTable.js';
 import { findMangaFieldsError } from './findMangaFieldsError.js';
+
+export const CATALOG_COLUMN_NAMES = ['title', 'author', 'cover_url', 'keywords'];
 
 // A blank cover_url or keywords cell is omitted, so the import keeps the stored value.
 const buildMangaFields = ({ title = '', author = '', cover_url: coverUrl, keywords = '' }) => {
@@ -24,11 +26,12 @@ const findRowError = (row, fields) => {
   return row.syntaxError ?? findMangaFieldsError(fields);
 };
 
-/** Returns the manga fields of each row, and one message for each invalid row. */
+/** Returns the manga fields of each row, a message for each invalid row, and the unknown columns. */
 export const parseCatalogFile = (bytes) => {
+  const tableRows = parseTitleTable(decodeText(bytes));
   const rows = [];
   const errors = [];
-  for (const row of parseTitleTable(decodeText(bytes))) {
+  for (const row of tableRows) {
     const fields = buildMangaFields(row.cells);
     const error = findRowError(row, fields);
     if (error) {
@@ -37,5 +40,6 @@ export const parseCatalogFile = (bytes) => {
       rows.push(fields);
     }
   }
-  return { rows, errors };
+  const columnNames = compact(Object.keys(tableRows[0]?.cells ?? {}));
+  return { rows, errors, ignoredColumnNames: difference(columnNames, CATALOG_COLUMN_NAMES) };
 };

@@ -7,6 +7,8 @@ const USED_TAGS = new Set(['myanimelist', 'manga', 'anime', 'manga_title', 'my_s
 const xmlParser = new XMLParser({
   // Keeps titles such as "86" and "1.10" as text.
   parseTagValue: false,
+  // Trimming each text node would remove the space between text and a CDATA section.
+  trimValues: false,
   htmlEntities: true,
   isArray: (tagName) => tagName === 'manga',
   updateTag: (tagName) => USED_TAGS.has(tagName),
@@ -18,6 +20,14 @@ const parseXml = (text) => {
   } catch (error) {
     throw createDamagedFileError(`The XML is malformed: ${error.message}`);
   }
+};
+
+const getChildText = (manga, tagName) => {
+  const content = manga[tagName] ?? '';
+  if (typeof content !== 'string') {
+    throw createDamagedFileError(`Each <manga> must have one <${tagName}> that holds only text`);
+  }
+  return content.trim();
 };
 
 /** @returns {{ title: string, status: string }[]} */
@@ -33,7 +43,7 @@ export const parseMyAnimeListExport = (text) => {
     throw new RequestError(400, 'anime_export', 'The file is an anime list, not a manga list');
   }
   return (myanimelist.manga ?? []).map((manga) => ({
-    title: String(manga.manga_title ?? '').trim(),
-    status: String(manga.my_status ?? '').trim(),
+    title: getChildText(manga, 'manga_title'),
+    status: getChildText(manga, 'my_status'),
   }));
 };

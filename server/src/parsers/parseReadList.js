@@ -8,6 +8,7 @@ import { decodeText } from './decodeText.js';
 import { parseMyAnimeListExport } from './parseMyAnimeListExport.js';
 import { parseTitleTable } from './parseTitleTable.js';
 import {
+  assertCellCountWithinLimit,
   assertRowCountWithinLimit,
   createFileTooLargeError,
   MAX_FILE_BYTES,
@@ -17,6 +18,8 @@ import {
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 // Some exporters write MyAnimeList's numeric code in place of the status name.
 const COMPLETED_STATUSES = new Set(['completed', '2']);
+// Far above any catalog title. Normalizing a title of several megabytes would exhaust memory.
+const MAX_TITLE_LENGTH = 2000;
 
 const decompress = async (bytes) => {
   try {
@@ -29,14 +32,16 @@ const decompress = async (bytes) => {
   }
 };
 
-const parseCsvExport = (text) =>
-  parseTitleTable(text, { maxRowCount: MAX_ROW_COUNT + 1 }).map((row) => {
+const parseCsvExport = (text) => {
+  assertCellCountWithinLimit(text);
+  return parseTitleTable(text, { maxRowCount: MAX_ROW_COUNT + 1 }).map((row) => {
     if (row.syntaxError) {
       throw createDamagedFileError(`Line ${row.lineNumber}: ${row.syntaxError}`);
     }
     const { title = '', author = '', status } = row.cells;
     return { title: unescapeFormula(title), author: unescapeFormula(author), status };
   });
+};
 
 const isCompleted = ({ status }) =>
   status === undefined || COMPLETED_STATUSES.has(status.toLowerCase());
@@ -49,6 +54,9 @@ const buildReadList = (rows) => {
   }
   if (!titledRows.every((row) => isStorableText(row.title))) {
     throw createDamagedFileError('A title contains NUL or a lone surrogate');
+  }
+  if (titledRows.some((row) => row.title.length > MAX_TITLE_LENGTH)) {
+    throw createDamagedFileError(`A title has more than ${MAX_TITLE_LENGTH} characters`);
   }
   const [completedRows, skippedRows] = partition(titledRows, isCompleted);
   return { completedRows, skippedCount: skippedRows.length };

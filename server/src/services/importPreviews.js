@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { normalizeTerm } from '../search/normalization.js';
 import { findMangaByTerms } from '../search/searchTerms.js';
 import { getIdentityKey } from '../utils/text.js';
@@ -48,7 +48,7 @@ export const previewImport = async (database, { completedRows, skippedCount }) =
   return {
     matchedManga: uniqBy(matchedManga, (manga) => manga.id),
     ambiguousTitles,
-    unmatchedTitles,
+    unmatchedTitles: uniq(unmatchedTitles),
     skippedCount,
   };
 };

@@ -3,9 +3,16 @@ export const isStorableText = (text) => text.isWellFormed() && !text.includes('\
 
 /**
  * Returns the form in which two titles, or two authors, count as the same. Punctuation is kept:
- * "Doubt" and "Doubt!!" are different works.
+ * "Doubt" and "Doubt!!" are different works. Only curly quotes, which autocorrection inserts, are
+ * made straight.
  */
-export const getIdentityKey = (text) => text.normalize('NFC').toLowerCase().replace(/\s+/g, ' ');
+export const getIdentityKey = (text) =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 
 export const getDisplayName = (nickname) => nickname || 'Nameless';
 
