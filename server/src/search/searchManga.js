@@ -31,9 +31,12 @@ const listMostReadManga = (database, limit) =>
 
 /** Returns up to `limit` manga, best match first. A blank `query` returns the most read. */
 export const searchManga = async (database, query, limit) => {
+  if (query.trim() === '') {
+    return listMostReadManga(database, limit);
+  }
   const term = normalizeTerm(query);
   if (term === '') {
-    return listMostReadManga(database, limit);
+    return [];
   }
 
   const words = extractWords(query);
