@@ -12,6 +12,11 @@ export const TEST_CONFIG = {
 
 export const silentLogger = createLogger({ write: () => {} });
 
+export const createRecordingLogger = () => {
+  const logLines = [];
+  return { logLines, logger: createLogger({ write: (line) => logLines.push(line) }) };
+};
+
 export const createTestApp = (overrides) =>
   createApp({
     config: TEST_CONFIG,
@@ -28,3 +33,6 @@ export const createAnonymousClient = (app = defaultApp) => supertest.agent(app);
 
 export const createClient = (user, app) =>
   createAnonymousClient(app).auth(user.token, { type: 'bearer' });
+
+/** Returns the items of the first page at `path`. Any status except 200 fails the test. */
+export const listItems = async (client, path) => (await client.get(path).expect(200)).body.items;
