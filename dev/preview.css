@@ -43,12 +43,9 @@ body {
   min-height: 0;
 }
 
-/* A phone draws neither scrollbars nor a focus outline on text inputs. */
+/* A phone draws neither scrollbars nor focus outlines. */
 * {
   scrollbar-width: none;
-}
-input,
-textarea {
   outline: none;
 }
 

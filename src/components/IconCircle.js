@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { getTint, radii } from '../styles/theme';
+import { colors, getTint, radii } from '../styles/theme';
 import Icon from './Icon';
 
 const DIAMETER = 40;
 
-const IconCircle = ({ icon, color = 'accent' }) => (
-  <View style={[styles.circle, { backgroundColor: getTint(color) }]}>
-    <Icon name={icon} color={color} size="sm" />
+const IconCircle = ({ icon, color }) => (
+  <View style={[styles.circle, color && { backgroundColor: getTint(color) }]}>
+    <Icon name={icon} color={color ?? 'accent'} size="sm" />
   </View>
 );
 
@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     alignItems: 'center',
     justifyContent: 'center',
+    backgroundColor: colors.surfaceRaised,
   },
 });
 

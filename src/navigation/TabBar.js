@@ -13,7 +13,10 @@ const TabBar = ({ state, navigation, insets }) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textMuted';

@@ -35,7 +35,7 @@ export const ILLUSTRATION_ART = {
 };
 
 const hashText = (text) =>
-  [...text].reduce((hash, character) => (hash * 31 + character.codePointAt(0)) % 1_000_003, 0);
+  [...text].reduce((hash, character) => (hash * 199 + character.codePointAt(0)) % 1_000_003, 0);
 
 export const getCoverArt = (title) => {
   const hash = hashText(title);

@@ -77,7 +77,7 @@ export const radii = {
   full: 999,
 };
 
-export const sizes = { touchTarget: 44, control: 52, tabBar: 58 };
+export const sizes = { touchTarget: 44, control: 52, tabBar: 54 };
 
 export const GRID_COLUMN_COUNT = 3;
 

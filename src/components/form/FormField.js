@@ -59,7 +59,7 @@ const FormField = ({
 };
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm, marginBottom: spacing.xs },
+  field: { gap: spacing.sm, marginVertical: spacing.xs },
   multilineBox: { minHeight: 120 },
 });
 

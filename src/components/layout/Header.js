@@ -20,6 +20,7 @@ const Header = ({ title, leadingButton, children }) => (
             adjustsFontSizeToFit
             minimumFontScale={0.7}
             maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.titleText}
           >
             {title}
           </AppText>
@@ -42,6 +43,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenEdge,
   },
   title: { flex: 1 },
+  // A single line clips at its line height, which Manrope's descenders exceed.
+  titleText: { paddingVertical: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
 

@@ -12,7 +12,7 @@ const SIZES = {
 };
 
 /** The image lies over a generated cover, which shows while it loads and if it fails. */
-const Cover = ({ title, coverUrl, size = 'small', style }) => (
+const Cover = ({ title, coverUrl, size = 'small', style, onImageError }) => (
   <CoverArt art={getCoverArt(title)} style={[SIZES[size].style, style]}>
     {SIZES[size].hasTitleBand && (
       <View style={styles.titleBand}>
@@ -27,7 +27,14 @@ const Cover = ({ title, coverUrl, size = 'small', style }) => (
       </View>
     )}
     {/* The key stops a recycled row from showing its previous image. */}
-    {coverUrl && <Image key={coverUrl} source={{ uri: coverUrl }} style={styles.image} />}
+    {coverUrl && (
+      <Image
+        key={coverUrl}
+        source={{ uri: coverUrl }}
+        onError={onImageError}
+        style={styles.image}
+      />
+    )}
   </CoverArt>
 );
 

@@ -11,7 +11,7 @@ const TOAST_CONFIG = {
 /** Where toasts are drawn. The library uses the outlet that was mounted last. */
 const ToastOutlet = () => {
   const insets = useSafeAreaInsets();
-  const bottomOffset = insets.bottom + sizes.tabBar + spacing.md;
+  const bottomOffset = insets.bottom + sizes.tabBar + spacing.lg;
   return <Toast type="card" config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 };
 

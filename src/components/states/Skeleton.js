@@ -10,7 +10,7 @@ import Animated, {
 import { pulseTiming } from '../../styles/motion';
 import { spacing } from '../../styles/theme';
 
-const DIMMED_OPACITY = 0.5;
+const DIMMED_OPACITY = 0.65;
 const REPEAT_FOREVER = -1;
 
 /** A pulsing loading placeholder that repeats `children` `count` times. */

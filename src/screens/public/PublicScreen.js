@@ -4,7 +4,7 @@ import ChipGroup from '../../components/ChipGroup';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import { FEED_LIST } from '../../constants/lists';
-import { useCacheStore } from '../../hooks/useStores';
+import { useCacheStore, useIsOnline } from '../../hooks/useStores';
 import { getList } from '../../stores/cache/listUpdates';
 import Feed from './Feed';
 import NotificationBell from './NotificationBell';
@@ -21,7 +21,10 @@ const selectHasNothingToFilter = (cache) => {
 
 const PublicScreen = () => {
   const [filter, setFilter] = useState('all');
-  const hasNothingToFilter = useCacheStore(selectHasNothingToFilter) && filter === 'all';
+  const isOnline = useIsOnline();
+  const hasNothingToFilter = useCacheStore(selectHasNothingToFilter);
+  // The server applies the filter, so offline it can only be turned off.
+  const showsFilter = filter !== 'all' || (isOnline && !hasNothingToFilter);
 
   return (
     <Screen>
@@ -29,7 +32,7 @@ const PublicScreen = () => {
         <NotificationBell />
         <AddButton />
       </Header>
-      {!hasNothingToFilter && (
+      {showsFilter && (
         <ChipGroup options={FILTER_OPTIONS} selectedValue={filter} onSelect={setFilter} />
       )}
       <Feed key={filter} isReadTitlesOnly={filter === 'read'} />

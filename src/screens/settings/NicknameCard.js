@@ -49,7 +49,7 @@ const NicknameCard = ({ savedNickname }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.md },
   hint: { paddingHorizontal: spacing.xs },
 });
 
