@@ -14,6 +14,14 @@ export const createAppDriver = (page) => {
     getCard: (text) => page.getByRole('article').filter({ hasText: text }),
     getSheet: () => page.getByRole('dialog'),
     pressButton: (name) => getButton(name).click(),
+    /** Chooses a menu item and presses the confirmation button of the same name. */
+    confirmMenuItem: async (name) => {
+      const button = page.getByRole('dialog').getByRole('button', { name, exact: true });
+      await button.click();
+      await page.getByRole('dialog').getByRole('heading').waitFor();
+      await button.click();
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    },
     selectTab: (name) => getByRole('tab', name).click(),
     fillField: (name, text) => getByRole('textbox', name).fill(text),
     fillSearch: (text) => page.getByRole('searchbox').fill(text),
