@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import { mergeMe } from '../stores/cache/recordUpdates';
 import { logUnexpectedError } from './api/ApiError';
 
@@ -64,7 +65,11 @@ export const createAccountService = (dependencies) => {
 
   const updateMe = async (changes) => {
     const { data: me } = await api.PUT('/me', { body: changes });
-    cacheWriter.applyConfirmedUpdate((cache) => mergeMe(cache, me));
+    // The response's other fields may predate a concurrent update.
+    const savedFields = pick(me, Object.keys(changes));
+    cacheWriter.applyConfirmedUpdate((cache) =>
+      mergeMe(cache, { ...(cache.me ?? me), ...savedFields }),
+    );
   };
 
   /** Runs after a 401. The token counts as rejected only if a second request agrees. */

@@ -1,12 +1,20 @@
-import { flow, identity } from 'es-toolkit';
+import { flow, identity, sortBy } from 'es-toolkit';
 import { EMPTY_CACHE } from '../../stores/cache/emptyCache';
 import { maskReviews, mergeManga } from '../../stores/cache/recordUpdates';
 import { isReadEntryWrite } from '../../stores/selectors';
 
 /** The only writer of cacheStore. An update is a pure, idempotent function of the cache state. */
 export const createCacheWriter = ({ cacheStore, pendingWritesStore, draftsStore }) => {
-  // One array for each read in flight, holding the updates confirmed since it started.
-  const updateLogs = new Set();
+  // Sequence numbers order results by age. A read takes its number when it starts, and a write when
+  // it is confirmed. The log holds each `{ sequence, update }` newer than a read in flight.
+  const readSequences = new Set();
+  let updateLog = [];
+  let lastSequence = 0;
+
+  const createSequence = () => {
+    lastSequence += 1;
+    return lastSequence;
+  };
 
   // No response may restore the texts of a title whose removal is still queued.
   const maskRemovedTitles = (cache) => {
@@ -18,25 +26,40 @@ export const createCacheWriter = ({ cacheStore, pendingWritesStore, draftsStore 
 
   const applyUpdate = (update) => cacheStore.setState(flow(update, maskRemovedTitles), true);
 
+  const findNewerEntries = (sequence) => updateLog.filter((entry) => entry.sequence > sequence);
+
+  const pruneUpdateLog = () => {
+    updateLog = findNewerEntries(Math.min(...readSequences));
+  };
+
+  const applyInSequence = (sequence, update) => {
+    const newerUpdates = findNewerEntries(sequence).map((entry) => entry.update);
+    applyUpdate(flow(update, ...newerUpdates));
+    updateLog = sortBy([...updateLog, { sequence, update }], ['sequence']);
+  };
+
   /** Applies the result of a write that the server confirmed. */
   const applyConfirmedUpdate = (update) => {
-    updateLogs.forEach((updateLog) => updateLog.push(update));
-    applyUpdate(update);
+    applyInSequence(createSequence(), update);
+    pruneUpdateLog();
   };
 
   /**
-   * Stores the result of `fetchResult` with `mergeResult(cache, result)`. Updates confirmed in the
-   * meantime are applied again on top, because the response may predate them.
+   * Stores the result of `fetchResult` with `mergeResult(cache, result)`. Writes confirmed and
+   * reads started in the meantime are applied again on top, because the response may predate them.
    */
   const fetchAndMerge = async (fetchResult, mergeResult) => {
-    const updateLog = [];
-    updateLogs.add(updateLog);
+    const sequence = createSequence();
+    readSequences.add(sequence);
     try {
       const result = await fetchResult();
-      applyUpdate(flow((cache) => mergeResult(cache, result), ...updateLog));
+      if (readSequences.has(sequence)) {
+        applyInSequence(sequence, (cache) => mergeResult(cache, result));
+      }
       return result;
     } finally {
-      updateLogs.delete(updateLog);
+      readSequences.delete(sequence);
+      pruneUpdateLog();
     }
   };
 
@@ -50,7 +73,12 @@ export const createCacheWriter = ({ cacheStore, pendingWritesStore, draftsStore 
     return mergeManga(cache, missingManga);
   };
 
-  const clearCache = () => applyUpdate(() => addUnsentManga(EMPTY_CACHE));
+  /** Empties the cache and discards the results of the reads in flight. */
+  const clearCache = () => {
+    readSequences.clear();
+    pruneUpdateLog();
+    applyUpdate(() => addUnsentManga(EMPTY_CACHE));
+  };
 
   applyUpdate(addUnsentManga);
   // Queuing a removal erases the title's texts at once.

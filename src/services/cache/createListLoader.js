@@ -20,13 +20,17 @@ export const createListLoader = ({ api, cacheStore, cacheWriter }) => {
     const request = { params: { path: pathParameters, query: { ...query, ...cursor } } };
     latestRequestsByKey.set(key, request);
     const isLatest = () => latestRequestsByKey.get(key) === request;
-    const mergePage = cursor ? appendPage : replacePages;
+    const { pageCount } = getList(cacheStore.getState(), key);
+    const mergePage = (cache, page) =>
+      cursor
+        ? appendPage(cache, definition, page, pageCount + 1)
+        : replacePages(cache, definition, page);
 
     setStatus(key, cursor ? 'loadingMore' : 'loading');
     try {
       await cacheWriter.fetchAndMerge(
         () => api.GET(path, request),
-        (cache, { data }) => (isLatest() ? mergePage(cache, definition, data) : cache),
+        (cache, { data }) => (isLatest() ? mergePage(cache, data) : cache),
       );
     } catch (error) {
       logUnexpectedError(error);

@@ -14,6 +14,8 @@ const completeReadList = (cache, listedMangaIds) => {
 };
 
 export const createReadListLoader = ({ api, cacheWriter }) => {
+  let loadCount = 0;
+
   const setHasFailed = (hasReadListFailed) =>
     cacheWriter.applyUpdate((cache) => ({ ...cache, hasReadListFailed }));
 
@@ -37,12 +39,15 @@ export const createReadListLoader = ({ api, cacheWriter }) => {
 
   /** Loads every page, showing each as it arrives, so that counts and the offline list are whole. */
   const loadReadList = async () => {
+    loadCount += 1;
+    const loadNumber = loadCount;
     setHasFailed(false);
     try {
       await cacheWriter.fetchAndMerge(loadAllPages, completeReadList);
     } catch (error) {
       logUnexpectedError(error);
-      if (error.code !== 'cancelled') {
+      const isLatest = loadNumber === loadCount;
+      if (isLatest && error.code !== 'cancelled') {
         setHasFailed(true);
       }
     }

@@ -1,10 +1,18 @@
 import { chunk, difference } from 'es-toolkit';
-import { mergeReviews, removeReviews } from '../../stores/cache/recordUpdates';
+import { mergeReviews, removeReadEntries, removeReviews } from '../../stores/cache/recordUpdates';
 import { getWrittenMangaIds } from '../../stores/selectors';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
 import { logUnexpectedError } from '../api/ApiError';
 
 const MAX_IDS_PER_REQUEST = 50;
-const RETRY_DELAY_MS = 3000;
+
+const mergeBatch = (cache, requestedIds, reviews) => {
+  const returnedIds = reviews.map((review) => review.id);
+  // A masked review shows that the server has no read entry for its manga.
+  const unreadMangaIds = reviews.filter((review) => review.masked).map((review) => review.mangaId);
+  const mergedCache = removeReadEntries(mergeReviews(cache, reviews), unreadMangaIds);
+  return removeReviews(mergedCache, difference(requestedIds, returnedIds));
+};
 
 /** Reloads cached reviews by id, which updates their cards without changing any list's position. */
 export const createReviewLoader = ({
@@ -16,15 +24,13 @@ export const createReviewLoader = ({
 }) => {
   let isRunning = false;
   let isLoadingTexts = false;
+  let attemptCount = 0;
   let retryTimer;
 
   const reloadBatch = (ids) =>
     cacheWriter.fetchAndMerge(
       () => api.GET('/reviews', { params: { query: { ids: ids.join(',') } } }),
-      (cache, { data }) => {
-        const returnedIds = data.items.map((review) => review.id);
-        return removeReviews(mergeReviews(cache, data.items), difference(ids, returnedIds));
-      },
+      (cache, { data }) => mergeBatch(cache, ids, data.items),
     );
 
   const reloadReviews = (reviewIds) =>
@@ -44,15 +50,20 @@ export const createReviewLoader = ({
 
   const loadMissingTexts = async () => {
     const reviewIds = findIdsMissingText();
-    if (reviewIds.length === 0 || isLoadingTexts || !networkStore.getState().isOnline) {
+    if (reviewIds.length === 0) {
+      attemptCount = 0;
+      return;
+    }
+    if (isLoadingTexts || !networkStore.getState().isOnline) {
       return;
     }
     clearTimeout(retryTimer);
     isLoadingTexts = true;
     await reloadReviews(reviewIds);
     isLoadingTexts = false;
+    attemptCount += 1;
     if (isRunning) {
-      retryTimer = setTimeout(loadMissingTexts, RETRY_DELAY_MS);
+      retryTimer = setTimeout(loadMissingTexts, getRetryDelayMs(attemptCount));
     }
   };
 

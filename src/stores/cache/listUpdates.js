@@ -25,13 +25,13 @@ const mergePageRecords = (cache, itemType, records) => {
   }
 };
 
-export const appendPage = (cache, { key, itemType, query }, page) => {
+export const appendPage = (cache, { key, itemType, query }, page, pageNumber) => {
   const list = getList(cache, key);
   const pageItems = itemType === 'review' ? page.items.map(createReviewReference) : page.items;
   return updateList(mergePageRecords(cache, itemType, page.items), key, {
     items: uniqBy([...list.items, ...pageItems], (item) => item.id),
     nextCursor: page.nextCursor ?? null,
-    pageCount: list.pageCount + 1,
+    pageCount: pageNumber,
     query,
     status: 'loaded',
   });
@@ -40,7 +40,7 @@ export const appendPage = (cache, { key, itemType, query }, page) => {
 export const resetList = (cache, key) => updateList(cache, key, EMPTY_LIST);
 
 export const replacePages = (cache, definition, page) =>
-  appendPage(resetList(cache, definition.key), definition, page);
+  appendPage(resetList(cache, definition.key), definition, page, 1);
 
 export const updateListItems = (cache, key, transformItems) =>
   updateList(cache, key, { items: transformItems(getList(cache, key).items) });
