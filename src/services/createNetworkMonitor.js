@@ -37,7 +37,7 @@ export const createNetworkMonitor = ({ api, connectivity, networkStore }) => {
     if (error?.code === 'timeout') {
       // One slow request does not show that the connection is lost.
       probeServer();
-    } else {
+    } else if (error?.code !== 'cancelled') {
       setIsOnline(error?.code !== 'no_connection');
     }
   };

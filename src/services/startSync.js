@@ -1,8 +1,5 @@
-import { throttle } from 'es-toolkit';
 import { logUnexpectedError } from './api/ApiError';
-
-// Bounds the request rate when a connection alternates between failing and working.
-const MIN_SYNC_INTERVAL_MS = 1000;
+import { createSyncScheduler } from './createSyncScheduler';
 
 /** Creates the account if there is none. Otherwise sends the queue and reloads the account's data. */
 export const syncAccount = ({
@@ -27,17 +24,18 @@ export const syncAccount = ({
  * until the returned function is called.
  */
 export const startSync = (services) => {
-  const { accountStore, networkStore, appState, networkMonitor, reviewLoader, writeQueue } =
-    services;
+  const { accountStore, networkStore, appState, connectivity } = services;
+  const { networkMonitor, reviewLoader, writeQueue } = services;
 
-  const syncAccountAndScreens = throttle(() => {
+  const { requestSync, resetBackoff } = createSyncScheduler(() => {
     syncAccount(services);
     networkStore.setState(({ syncCount }) => ({ syncCount: syncCount + 1 }));
-  }, MIN_SYNC_INTERVAL_MS);
+  });
 
   const appStateSubscription = appState.addEventListener('change', (state) => {
     if (state === 'active') {
-      syncAccountAndScreens();
+      resetBackoff();
+      requestSync();
     }
   });
 
@@ -45,9 +43,15 @@ export const startSync = (services) => {
     writeQueue.startQueue(),
     networkMonitor.startMonitoring(),
     reviewLoader.watchMissingTexts(),
+    connectivity.subscribe((isConnected) => {
+      if (!isConnected) {
+        resetBackoff();
+      }
+    }),
     networkStore.subscribe((state, previousState) => {
       if (state.isOnline && !previousState.isOnline) {
-        syncAccountAndScreens();
+        writeQueue.flushWrites();
+        requestSync();
       }
     }),
     accountStore.subscribe((state, previousState) => {
@@ -56,7 +60,7 @@ export const startSync = (services) => {
       }
     }),
     () => appStateSubscription.remove(),
-    syncAccountAndScreens.cancel,
+    resetBackoff,
   ];
 
   syncAccount(services);
