@@ -9,7 +9,10 @@ export const createReadingService = (dependencies) => {
   const getManga = (mangaId) => cacheStore.getState().mangaById[mangaId];
 
   const removeFromList = (mangaId) => {
-    writeQueue.enqueueWrite({ type: 'deleteReadEntry', manga: getManga(mangaId) });
+    // An Undo toast can outlive the cache that held its entry and manga.
+    if (selectCurrent(selectReadEntry, mangaId)) {
+      writeQueue.enqueueWrite({ type: 'deleteReadEntry', manga: getManga(mangaId) });
+    }
   };
 
   // A review written while the toast was visible must not be deleted without confirmation.

@@ -28,6 +28,7 @@ export const createWriteQueue = (dependencies) => {
   const getWrites = () => pendingWritesStore.getState().writes;
   const setWrites = (writes) => pendingWritesStore.setState({ writes });
   const removeWrite = (write) => setWrites(getWrites().filter(({ id }) => id !== write.id));
+  const canSendWrites = () => isRunning && networkStore.getState().isOnline;
 
   const reportOutcome = (write, outcome) => {
     resolversByWriteId.get(write.id)?.(outcome);
@@ -63,18 +64,19 @@ export const createWriteQueue = (dependencies) => {
     }
   };
 
-  const releaseAwaitedWrites = (error) => {
-    for (const write of getWrites().filter(({ id }) => resolversByWriteId.has(id))) {
-      if (isDeferral(error)) {
-        reportOutcome(write, 'queued');
-      } else {
-        rejectWrite(write, error);
-      }
-    }
+  const rejectAwaitedWrites = (error) => {
+    const awaitedWrites = getWrites().filter(({ id }) => resolversByWriteId.has(id));
+    awaitedWrites.forEach((write) => rejectWrite(write, error));
+  };
+
+  // Includes any write that an account change removed from the queue.
+  const releaseAwaitedWrites = () => {
+    resolversByWriteId.forEach((resolve) => resolve('queued'));
+    resolversByWriteId.clear();
   };
 
   const flushWrites = async () => {
-    if (isFlushing || !networkStore.getState().isOnline) {
+    if (isFlushing || !canSendWrites()) {
       return;
     }
     clearTimeout(retryTimer);
@@ -86,13 +88,16 @@ export const createWriteQueue = (dependencies) => {
       }
     } catch (error) {
       logUnexpectedError(error);
-      releaseAwaitedWrites(error);
+      if (!isDeferral(error)) {
+        rejectAwaitedWrites(error);
+      }
       failureCount += 1;
       if (isRunning) {
         retryTimer = setTimeout(flushWrites, error.retryAfterMs || getRetryDelayMs(failureCount));
       }
     } finally {
       isFlushing = false;
+      releaseAwaitedWrites();
     }
   };
 
@@ -113,7 +118,7 @@ export const createWriteQueue = (dependencies) => {
    */
   const enqueueAwaitedWrite = async (fields) => {
     const write = enqueueWrite(fields);
-    if (!networkStore.getState().isOnline) {
+    if (!canSendWrites()) {
       return 'queued';
     }
     return new Promise((resolve) => resolversByWriteId.set(write.id, resolve));
