@@ -6,6 +6,7 @@ import { logUnexpectedError } from '../api/ApiError';
 import { REQUEST_TIMEOUT_MS } from '../api/sendRequest';
 
 const LONG_POLL_SECONDS = 25;
+const MIN_POLL_INTERVAL_MS = 1000;
 const MAX_SHOWN_ID_COUNT = 200;
 
 /**
@@ -47,6 +48,10 @@ export const createPollingPushGateway = ({ api, storage, appState, notifier, bac
       signal,
     });
     for (const message of data.items) {
+      // The listener is off screen after an abort, so the rest is left for the next poll.
+      if (signal?.aborted) {
+        return;
+      }
       await showOnce(message, showMessage);
       await api.DELETE('/push-messages/{id}', { params: { path: { id: message.id } } });
     }
@@ -54,16 +59,21 @@ export const createPollingPushGateway = ({ api, storage, appState, notifier, bac
 
   const pollUntilAborted = async (listener, signal) => {
     const emitMessage = ({ mangaId, body }) => listener({ type: 'received', mangaId, body });
+    // delay rejects when `signal` aborts, which the loop condition handles.
+    const waitUnlessAborted = (delayMs) => delay(delayMs, { signal }).catch(noop);
     let failureCount = 0;
     while (!signal.aborted) {
       try {
-        await deliverMessages(emitMessage, { waitSeconds: LONG_POLL_SECONDS, signal });
+        // A server that is shutting down answers without waiting.
+        await Promise.all([
+          deliverMessages(emitMessage, { waitSeconds: LONG_POLL_SECONDS, signal }),
+          waitUnlessAborted(MIN_POLL_INTERVAL_MS),
+        ]);
         failureCount = 0;
       } catch (error) {
         logUnexpectedError(error);
         failureCount += 1;
-        // delay rejects when `signal` aborts, which the loop condition handles.
-        await delay(getRetryDelayMs(failureCount), { signal }).catch(noop);
+        await waitUnlessAborted(getRetryDelayMs(failureCount));
       }
     }
   };
