@@ -12,7 +12,12 @@ const ME_SECTION = {
   key: 'cache.me',
   getDependencies: (cache) => [cache.me],
   serialize: (cache) => cache.me,
-  restore: mergeMe,
+  restore: (cache, me) => {
+    if (typeof me.nickname !== 'string') {
+      throw new Error(`nickname must be a string, received ${me.nickname}`);
+    }
+    return mergeMe(cache, me);
+  },
 };
 
 const READ_LIST_SECTION = {
