@@ -20,6 +20,13 @@ const PHONE_GLOBALS = {
   setTimeout: 'readonly',
 };
 
+// These exist in Node and Chromium, so no test would catch them.
+const APIS_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+];
+
 export default [
   { ignores: ['android/', 'ios/', 'server/', 'build/', 'test-results/', 'vendor/'] },
   js.configs.recommended,
@@ -52,6 +59,7 @@ export default [
     plugins: { 'react-hooks': reactHooks, 'react-native': reactNative },
     rules: {
       ...reactHooks.configs.flat.recommended.rules,
+      'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES],
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
       'react-native/no-unused-styles': 'error',

@@ -13,7 +13,7 @@ const COVER_URL = 'https://covers.example/cover.png';
 const BROKEN_COVER_URL = 'https://covers.example/missing.png';
 
 const serveCovers = async (page) => {
-  await page.route(COVER_URL, (route) => route.fulfill({ path: 'branding/app-icon.png' }));
+  await page.route(COVER_URL, (route) => route.fulfill({ path: 'e2e/screenshots/cover.jpg' }));
   await page.route(BROKEN_COVER_URL, (route) => route.fulfill({ status: 404 }));
 };
 

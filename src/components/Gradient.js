@@ -13,14 +13,15 @@ const Gradient = ({ colors: [startColor, endColor], direction = 'diagonal' }) =>
   const gradientId = useId();
   return (
     <View style={styles.fill}>
-      <Svg width="100%" height="100%">
+      {/* The native Rect caches a percentage size, so the viewBox does the scaling. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" {...END_POINTS[direction]}>
             <Stop offset="0" stopColor={startColor} />
             <Stop offset="1" stopColor={endColor} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextEnlarged } from '../hooks/useIsTextEnlarged';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useIsOnline } from '../hooks/useStores';
 import { GRID_COLUMN_COUNT, spacing } from '../styles/theme';
@@ -31,6 +32,7 @@ const PagedList = ({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(list.loadFirstPage);
   const bottomPadding = useBottomPadding();
+  const gridColumnCount = useIsTextEnlarged() ? GRID_COLUMN_COUNT - 1 : GRID_COLUMN_COUNT;
   const hasItems = items.length > 0;
   const fullWidthStyle = isGrid && styles.gridFullWidth;
 
@@ -47,7 +49,7 @@ const PagedList = ({
     <FlashList
       data={items}
       keyExtractor={getItemId}
-      numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+      numColumns={isGrid ? gridColumnCount : 1}
       refreshControl={refreshControl}
       onEndReached={list.status === 'loaded' ? list.loadNextPage : undefined}
       onEndReachedThreshold={1.5}

@@ -14,37 +14,36 @@ const RulesScreen = () => {
       <ScrollContent>
         <Section label="Community rules">
           <Card>
-            <IconBullet icon="eye-off-outline">
+            <IconBullet icon="eye-off-outline" title="Keep spoilers in their place">
               Spoil only the manga you're reviewing. Everyone sees your nickname, so keep spoilers
               out of it.
             </IconBullet>
-            <IconBullet icon="hand-heart-outline">
+            <IconBullet icon="hand-heart-outline" title="Be decent">
               No abuse, hate, sexual content, spam or piracy links.
             </IconBullet>
-            <IconBullet icon="shield-account-outline">
-              Operators read reports, and may delete reviews or ban and delete accounts that break
-              these rules.
+            <IconBullet icon="shield-account-outline" title="Reports are read">
+              Operators may delete reviews or ban and delete accounts that break these rules.
             </IconBullet>
           </Card>
         </Section>
         <Section label="Privacy">
           <Card>
-            <IconBullet icon="incognito">
+            <IconBullet icon="incognito" title="You're anonymous">
               We never ask for your name, email or phone number. There are no ads and no trackers.
             </IconBullet>
-            <IconBullet icon="database-outline">
-              We store your nickname, list, reviews, likes, notifications and their settings,
-              requests, reports and blocks, under a random account ID.
+            <IconBullet icon="database-outline" title="What we store">
+              Your nickname, list, reviews, likes, notifications and their settings, requests,
+              reports and blocks, under a random account ID.
             </IconBullet>
-            <IconBullet icon="account-eye-outline">
+            <IconBullet icon="account-eye-outline" title="What others see">
               Other readers see your nickname on your reviews, and when you like theirs. Only
               operators see your account ID.
             </IconBullet>
-            <IconBullet icon="web">
-              To limit abuse, we keep a scrambled copy of your network address for a few hours after
-              you join or restore. Covers load from other websites, which see that address.
+            <IconBullet icon="web" title="Your network address">
+              To limit abuse, we keep a scrambled copy of it for a few hours after you join or
+              restore. Covers load from other websites, which see that address.
             </IconBullet>
-            <IconBullet icon="trash-can-outline">
+            <IconBullet icon="trash-can-outline" title="It's your data">
               You can export your list or delete your account in Settings. Questions go to{' '}
               {supportEmail}.
             </IconBullet>

@@ -7,6 +7,7 @@ export const colors = {
   toastBackground: '#30355E',
   switchTrack: '#3A3F68',
   backdrop: '#04050FBF',
+  textSelection: '#FF8A7066',
   coverOverlay: '#0E1024E6',
 
   textPrimary: '#EEEDFB',
@@ -44,7 +45,7 @@ export const typography = {
   screenTitle: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   stackTitle: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 28, letterSpacing: -0.4 },
-  code: { fontFamily: fonts.extraBold, fontSize: 18, lineHeight: 26, letterSpacing: 1 },
+  code: { fontFamily: fonts.extraBold, fontSize: 17, lineHeight: 26, letterSpacing: 0.4 },
   itemTitle: { fontFamily: fonts.extraBold, fontSize: 16, lineHeight: 21 },
   button: { fontFamily: fonts.extraBold, fontSize: 15, lineHeight: 20 },
   rowLabel: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20 },

@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useSheet } from '../../hooks/useSheet';
 import ConfirmSheet from '../overlays/ConfirmSheet';
 
@@ -7,6 +8,11 @@ const DiscardChangesSheet = ({ hasChanges }) => {
   const navigation = useNavigation();
   const sheet = useSheet();
   usePreventRemove(hasChanges, ({ data }) => sheet.open(data.action));
+
+  // iOS can freeze when a modal opens while a swipe back is being cancelled.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasChanges });
+  }, [navigation, hasChanges]);
 
   return (
     <ConfirmSheet

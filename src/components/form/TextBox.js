@@ -1,7 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing, typography } from '../../styles/theme';
 import Icon from '../Icon';
+
+// iOS derives a translucent highlight from this color. Android paints it as given.
+const SELECTION_COLOR = Platform.select({
+  android: colors.textSelection,
+  default: colors.accentStrong,
+});
 
 /**
  * A text input with an optional leading `icon` and trailing `children`. It is uncontrolled and has
@@ -26,7 +32,9 @@ const TextBox = ({ initialText = '', icon, isInvalid = false, style, children, .
         onBlur={() => setIsFocused(false)}
         keyboardAppearance="dark"
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accentStrong}
+        cursorColor={colors.accentStrong}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={colors.accentStrong}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
       />
       {children}

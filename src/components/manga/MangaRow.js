@@ -20,7 +20,7 @@ const MangaRow = ({ manga, coverSize, style, children, ...rowProps }) => {
           </AppText>
         )}
         {manga.author !== '' && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {manga.author}
           </AppText>
         )}

@@ -23,7 +23,15 @@ const ToastCard = ({ toast: { message, tone = 'success', action }, isVisible, on
       <AppText variant="bodySmallStrong" numberOfLines={4} style={styles.message}>
         {message}
       </AppText>
-      {action && <Button variant="text" label={action.label} onPress={handleActionPress} />}
+      {/* Without cancelable={false}, the swipe handler takes a press that moves by 2 points. */}
+      {action && (
+        <Button
+          variant="text"
+          cancelable={false}
+          label={action.label}
+          onPress={handleActionPress}
+        />
+      )}
     </View>
   );
 };

@@ -1,8 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../styles/theme';
 
 const Spinner = () => (
-  <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />
+  <View accessible role="progressbar" aria-label="Loading" style={styles.spinner}>
+    <ActivityIndicator color={colors.accent} />
+  </View>
 );
 
 const styles = StyleSheet.create({

@@ -37,7 +37,7 @@ const RecoveryCodeCard = () => {
         </AppText>
       </HalftonePanel>
       <AppText variant="caption" color="textMuted">
-        Shown once. Making a new code cancels {recoveryCode ? 'this one' : 'any earlier one'}.
+        Shown once. Making a new code cancels {recoveryCode ? 'this one' : 'the last'}.
       </AppText>
       {createCode.errorMessage && <Notice message={createCode.errorMessage} />}
       {recoveryCode ? (

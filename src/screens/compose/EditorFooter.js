@@ -28,9 +28,11 @@ const EditorFooter = ({ text, lengthError, hasSavedReview }) => {
   return (
     <View style={styles.footer}>
       <Icon name={icon} color={color} size="sm" />
-      <AppText aria-live="polite" variant="caption" color={color} style={styles.hint}>
-        {message}
-      </AppText>
+      <View aria-live="polite" collapsable={false} style={styles.hint}>
+        <AppText variant="caption" color={color}>
+          {message}
+        </AppText>
+      </View>
       <CharacterCounter text={text} limit={LIMITS.reviewText} />
     </View>
   );

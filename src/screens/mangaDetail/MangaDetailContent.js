@@ -53,7 +53,7 @@ const MangaDetailContent = ({ detail: { manga, readEntry, reloadData }, reviewLi
 
   return (
     <Screen>
-      <HeaderBackground title={manga.title} />
+      <HeaderBackground title={manga.title} isVisible={!isTitleHidden} />
       <StackHeader title={isTitleHidden ? manga.title : undefined}>
         {readEntry && (
           <IconButton

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Cover from '../../components/manga/Cover';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { useCacheStore, usePendingWritesStore } from '../../hooks/useStores';
 import { selectReaderCount } from '../../stores/selectors';
 import { shadows, spacing } from '../../styles/theme';
@@ -13,9 +14,10 @@ const MangaSummary = ({ manga, isRead }) => {
   const writes = usePendingWritesStore((state) => state.writes);
   const readerCount = useCacheStore((cache) => selectReaderCount(cache, writes, manga.id));
   const isLongTitle = countCharacters(manga.title) > MAX_HEADING_LENGTH;
+  const isSideBySide = !useIsTextEnlarged() && !isLongTitle;
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isSideBySide && styles.sideBySide]}>
       <Cover title={manga.title} coverUrl={manga.coverUrl} size="large" style={styles.cover} />
       <View style={styles.details}>
         <AppText role="heading" variant={isLongTitle ? 'itemTitle' : 'heading'}>
@@ -38,9 +40,10 @@ const MangaSummary = ({ manga, isRead }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.sm },
+  summary: { gap: spacing.lg, marginBottom: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
   cover: { alignSelf: 'flex-start', boxShadow: shadows.floating },
-  details: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  details: { flexShrink: 1, justifyContent: 'flex-end', gap: spacing.xs },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

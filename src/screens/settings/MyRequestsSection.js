@@ -5,15 +5,21 @@ import Section from '../../components/layout/Section';
 import MenuRow from '../../components/MenuRow';
 import CardListSkeleton from '../../components/states/CardListSkeleton';
 import RetryNotice from '../../components/states/RetryNotice';
+import { useIsOnline } from '../../hooks/useStores';
 import TitleRequestRow from '../titleRequests/TitleRequestRow';
 
 const MAX_ROW_COUNT = 5;
+const EMPTY_MESSAGE =
+  "No requests yet. If a search doesn't find your manga, you can ask us to add it.";
+const OFFLINE_MESSAGE = "Your requests appear here when you're online.";
 
 const MyRequestsSection = ({ list }) => {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
 
   const renderContent = () => {
-    if (list.pageCount === 0) {
+    const hasLoaded = list.pageCount > 0;
+    if (!hasLoaded && isOnline) {
       return list.status === 'failed' ? (
         <RetryNotice onRetry={list.loadFirstPage} />
       ) : (
@@ -24,7 +30,7 @@ const MyRequestsSection = ({ list }) => {
       return (
         <Card>
           <AppText variant="bodySmall" color="textMuted">
-            No requests yet. If a search doesn't find your manga, you can ask us to add it.
+            {hasLoaded ? EMPTY_MESSAGE : OFFLINE_MESSAGE}
           </AppText>
         </Card>
       );

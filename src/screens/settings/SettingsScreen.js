@@ -44,6 +44,7 @@ const SettingsScreen = () => {
           <NotificationToggle notifyLikes={me.notifyLikes} />
           {me.role === 'operator' && <AdminEntry />}
         </Card>
+        <MyRequestsSection list={requestList} />
       </>
     );
   };
@@ -53,7 +54,6 @@ const SettingsScreen = () => {
       <Header title="Settings" />
       <ScrollContent ref={scrollRef} refreshControl={useRefreshControl(reloadScreen)}>
         {renderProfile()}
-        <MyRequestsSection list={requestList} />
         <AccountSection />
         <AboutSection />
       </ScrollContent>
