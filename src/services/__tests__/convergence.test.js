@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createPhone } from '../../../test/createPhone';
 import { launchServices } from '../../../test/launchServices';
 import { createMemoryServer } from '../../../test/server/createMemoryServer.mjs';
-import { advanceTime } from '../../../test/timers';
+import { advanceTime, flushPromises } from '../../../test/timers';
 import { FEED_LIST } from '../../constants/lists';
 import { selectReadEntry, selectReview } from '../../stores/selectors';
 import { logUnexpectedError } from '../api/ApiError';
@@ -48,6 +48,10 @@ const STEPS = {
   },
 
   refreshFeed: ({ phone }) => phone.services.listLoader.loadFirstPage(FEED_LIST),
+  startSlowRefresh: ({ phone, responseReleasers }) => {
+    responseReleasers.push(phone.network.holdResponse('GET /reviews'));
+    phone.services.listLoader.loadFirstPage(FEED_LIST);
+  },
   loadDetail: ({ phone, manga }) =>
     phone.services.readListLoader.loadMangaDetail(manga.id).catch(logUnexpectedError),
   enterForeground: ({ phone }) => phone.appState.setState('active'),
@@ -62,8 +66,11 @@ const STEPS = {
   releaseLastResponse: ({ responseReleasers }) => responseReleasers.pop()?.(),
 };
 
+// With equal weights the phone is mostly offline, and few writes overlap a slow response.
+const FREQUENT_STEP_NAMES = ['sendReview', 'toggleLike', 'removeFromList', 'reconnectPhone'];
+
 const stepArbitrary = fc.record({
-  name: fc.constantFrom(...Object.keys(STEPS)),
+  name: fc.oneof(fc.constantFrom(...Object.keys(STEPS)), fc.constantFrom(...FREQUENT_STEP_NAMES)),
   titleIndex: fc.nat(TITLE_COUNT - 1),
   text: fc.constantFrom('First.', 'Second.', ''),
   method: fc.constantFrom('GET', 'PUT', 'DELETE'),
@@ -127,7 +134,11 @@ const runScenario = async (steps) => {
     expectAppToMatchModel(scenario);
   }
 
+  // Checked before the final sync, which would repair the effect of a stale response.
   releaseAllResponses(scenario);
+  await flushPromises();
+  expectAppToMatchModel(scenario);
+
   scenario.phone.network.clearFaults();
   scenario.phone.network.setConnected(true, { isReported: false });
   await advanceTime(RECOVERY_TIME_MS);
