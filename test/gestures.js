@@ -1,5 +1,6 @@
 // Each gesture resolves once the app has rendered every response that is not held.
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../src/constants/roles';
 import { getScrollView } from './queries';
 import { advanceTime, flushPromises } from './timers';
 
@@ -29,7 +30,7 @@ export const pressButton = (name, scope = screen) =>
 
 export const pressLink = (name) => pressElement(screen.getAllByRole('link', { name })[0]);
 
-export const selectTab = (name) => pressElement(screen.getByRole('tab', { name }));
+export const selectTab = (name) => pressElement(screen.getByRole(TAB_ROLE, { name }));
 
 export const fillField = (label, text) => {
   const field = screen.getByLabelText(label);

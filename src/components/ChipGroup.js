@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { TAB_ROLE } from '../constants/roles';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -18,7 +19,7 @@ const ChipGroup = ({ options, selectedValue, onSelect }) => (
       return (
         <Touchable
           key={value}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={label}
           aria-selected={isSelected}
           onPress={() => onSelect(value)}

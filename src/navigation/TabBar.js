@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
+import { TAB_ROLE } from '../constants/roles';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 
 const ICONS_BY_ROUTE = { Public: 'comment-quote', Mine: 'book-open-page-variant', Settings: 'cog' };
@@ -24,7 +25,7 @@ const TabBar = ({ state, navigation, insets }) => {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={route.name}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}

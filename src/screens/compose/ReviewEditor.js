@@ -20,7 +20,7 @@ import { useReviewDraft } from './useReviewDraft';
 
 const ReviewEditor = ({ manga, readEntry, onSent }) => {
   const navigation = useNavigation();
-  const { reading } = useServices();
+  const { drafts, reading, showToast } = useServices();
   const savedText = readEntry?.review?.text ?? '';
   const { text, revision, draft, changeText, discardDraft } = useReviewDraft(manga, savedText);
   const discardSheet = useSheet();
@@ -28,7 +28,12 @@ const ReviewEditor = ({ manga, readEntry, onSent }) => {
 
   const sendReview = useAsyncAction(async () => {
     const outcome = await reading.sendReview(manga.id, text);
-    if (outcome !== 'rejected' && navigation.isFocused()) {
+    const hasLeftScreen = !navigation.isFocused();
+    const errorCode = drafts.getDraft(manga.id)?.errorCode;
+    if (hasLeftScreen && errorCode) {
+      showToast({ tone: 'danger', message: getErrorMessage(errorCode) });
+    }
+    if (!hasLeftScreen && outcome !== 'rejected') {
       onSent();
     }
   });

@@ -17,7 +17,7 @@ export const useReviewDraft = (manga, savedText) => {
     setEditor({ text: savedText, isEdited: false, revision: editor.revision + 1 });
 
   // A newer review can arrive from the server after the editor has opened.
-  if (!editor.isEdited && editor.text !== savedText) {
+  if (!editor.isEdited && !draft && editor.text !== savedText) {
     showSavedText();
   }
 
