@@ -93,3 +93,16 @@ describe('with a stored review that cannot be rendered', () => {
     expect(screen.getByText('My own review.')).toBeOnTheScreen();
   });
 });
+
+it('keeps unsent text for a restore when the stored credentials are damaged', async () => {
+  const phone = createPhone(server, server.createUser());
+  const { id, title } = server.createManga();
+  const { drafts } = await launchServices(phone);
+  drafts.saveDraft({ manga: { id, title }, text: 'Half a thought' });
+  phone.storage.setItem('account', '{"version":1,"sta');
+
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Restore my account' })).toBeOnTheScreen();
+  expect(phone.storage.getAllText()).toContain('Half a thought');
+});

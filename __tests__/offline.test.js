@@ -33,11 +33,17 @@ describe('with an unread title in the cached feed', () => {
     expect(getCard('Pluto').getByText('Hidden to avoid spoilers')).toBeOnTheScreen();
   });
 
-  it('applies Read it to the card and to Mine at once', async () => {
+  it('marks the card as read at once', async () => {
     await pressButton('Read it');
+
     expect(screen.getByText(/Marked as read/)).toBeOnTheScreen();
+  });
+
+  it('adds the title to Mine at once after Read it', async () => {
+    await pressButton('Read it');
 
     await selectTab('Mine');
+
     expect(screen.getByRole('button', { name: 'Pluto' })).toBeOnTheScreen();
   });
 
@@ -58,15 +64,21 @@ describe('with an unread title in the cached feed', () => {
     expect(screen.getByRole('button', { name: 'Unlike, 1 like' })).toBeOnTheScreen();
   });
 
-  it('removes the card and continues the queue when a like reaches a deleted review', async () => {
-    await pressButton('Like, 0 likes');
-    await pressButton('Read it');
-    server.database.reviews.delete(review.id);
+  describe('when a queued like reaches a deleted review', () => {
+    beforeEach(async () => {
+      await pressButton('Like, 0 likes');
+      await pressButton('Read it');
+      server.database.reviews.delete(review.id);
+      await setConnected(phone, true);
+    });
 
-    await setConnected(phone, true);
+    it('removes the card', () => {
+      expect(getCardElements()).toHaveLength(0);
+    });
 
-    expect(getCardElements()).toHaveLength(0);
-    expect(manga.readerIds).toContain(user.id);
+    it('sends the next write', () => {
+      expect(manga.readerIds).toContain(user.id);
+    });
   });
 });
 

@@ -6,7 +6,7 @@ import {
   pressElement,
   returnToForeground,
   selectTab,
-  settleApp,
+  flushAppUpdates,
 } from '../test/gestures';
 import { launchServices } from '../test/launchServices';
 import { renderApp } from '../test/renderApp';
@@ -83,23 +83,32 @@ describe('with permission granted', () => {
     expect(user.notifyLikes).toBe(false);
   });
 
-  it('shows a received push and updates the bell', async () => {
-    const { id, mangaId } = server.createReview({ user });
-    const likerServices = await launchServices(createPhone(server, server.createUser()));
-    await settleApp(() => likerServices.reading.toggleLike(id));
+  it('shows the body of a received push', async () => {
+    const { mangaId } = server.createReview({ user });
 
-    await settleApp(() =>
+    await flushAppUpdates(() =>
       phone.pushGateway.sendPush({ type: 'received', mangaId, body: 'A like' }),
     );
 
-    expect(screen.getByText('A like')).toBeOnTheScreen();
+    expect(screen.getByText(phone.pushGateway.sentPushes[0].body)).toBeOnTheScreen();
+  });
+
+  it('updates the bell when a push arrives', async () => {
+    const { id, mangaId } = server.createReview({ user });
+    const likerServices = await launchServices(createPhone(server, server.createUser()));
+    await flushAppUpdates(() => likerServices.reading.toggleLike(id));
+
+    await flushAppUpdates(() =>
+      phone.pushGateway.sendPush({ type: 'received', mangaId, body: 'A like' }),
+    );
+
     expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
   });
 
   it('opens Manga Detail for a tapped notification', async () => {
     const manga = server.createManga({ title: 'Pluto' });
 
-    await settleApp(() => phone.pushGateway.sendPush({ type: 'opened', mangaId: manga.id }));
+    await flushAppUpdates(() => phone.pushGateway.sendPush({ type: 'opened', mangaId: manga.id }));
 
     expect(screen.getByRole('heading', { name: 'Pluto' })).toBeOnTheScreen();
   });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../test/createPhone';
-import { pressButton, pressLink, searchCatalog, selectTab, settleApp } from '../test/gestures';
+import {
+  pressButton,
+  pressLink,
+  searchCatalog,
+  selectTab,
+  flushAppUpdates,
+} from '../test/gestures';
 import { launchServices } from '../test/launchServices';
 import { renderApp } from '../test/renderApp';
 import { createMemoryServer } from '../test/server/createMemoryServer.mjs';
@@ -23,7 +29,7 @@ const recordRoundTrips = async (openScreen) => {
   const firstRequests = phone.network.requestLog.toSorted();
 
   phone.network.clearRequestLog();
-  await settleApp(releaseResponses);
+  await flushAppUpdates(releaseResponses);
   return { firstRequests, laterRequests: phone.network.requestLog };
 };
 

@@ -1,6 +1,6 @@
 // Each gesture resolves once the app has rendered every response that is not held.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { TAB_ROLE } from '../src/constants/roles';
+import { TAB_ROLE } from '../src/constants/accessibility';
 import { getScrollView } from './queries';
 import { advanceTime, flushPromises } from './timers';
 
@@ -15,7 +15,7 @@ export const advanceAppTime = async (durationMs) => {
 };
 
 /** Runs `action`, an event from outside the app such as a reconnect, and renders the result. */
-export const settleApp = async (action) => {
+export const flushAppUpdates = async (action) => {
   await act(async () => {
     action?.();
     await flushPromises();
@@ -23,7 +23,7 @@ export const settleApp = async (action) => {
   await advanceAppTime(RENDER_DELAY_MS);
 };
 
-export const pressElement = (element) => settleApp(() => fireEvent.press(element));
+export const pressElement = (element) => flushAppUpdates(() => fireEvent.press(element));
 
 export const pressButton = (name, scope = screen) =>
   pressElement(scope.getByRole('button', { name }));
@@ -34,10 +34,11 @@ export const selectTab = (name) => pressElement(screen.getByRole(TAB_ROLE, { nam
 
 export const fillField = (label, text) => {
   const field = screen.getByLabelText(label);
-  return settleApp(() => fireEvent.changeText(field, text));
+  return flushAppUpdates(() => fireEvent.changeText(field, text));
 };
 
-export const pullToRefresh = () => settleApp(getScrollView().props.refreshControl.props.onRefresh);
+export const pullToRefresh = () =>
+  flushAppUpdates(getScrollView().props.refreshControl.props.onRefresh);
 
 /** FlashList's Jest set-up measures a 400 by 900 viewport and rows of height 100. */
 export const scrollToRow = (rowIndex) => {
@@ -46,14 +47,14 @@ export const scrollToRow = (rowIndex) => {
     contentSize: { width: 400, height: rowIndex * 100 + 900 },
     layoutMeasurement: { width: 400, height: 900 },
   };
-  return settleApp(() => fireEvent.scroll(getScrollView(), { nativeEvent }));
+  return flushAppUpdates(() => fireEvent.scroll(getScrollView(), { nativeEvent }));
 };
 
 export const setConnected = (phone, isConnected) =>
-  settleApp(() => phone.network.setConnected(isConnected));
+  flushAppUpdates(() => phone.network.setConnected(isConnected));
 
 export const returnToForeground = (phone) =>
-  settleApp(() => {
+  flushAppUpdates(() => {
     phone.appState.setState('background');
     phone.appState.setState('active');
   });

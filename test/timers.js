@@ -11,3 +11,16 @@ export const advanceTime = async (durationMs) => {
     await flushPromises();
   }
 };
+
+/** Advances the fake clock, and returns each second at which `route` was requested. */
+export const recordRequestSeconds = async (network, route, durationSeconds) => {
+  const requestSeconds = [];
+  await flushPromises();
+  for (let second = 0; second <= durationSeconds; second += 1) {
+    if (network.countRequests(route) > requestSeconds.length) {
+      requestSeconds.push(second);
+    }
+    await advanceTime(1000);
+  }
+  return requestSeconds;
+};

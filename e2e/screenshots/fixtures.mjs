@@ -4,7 +4,7 @@ import { test as baseTest, expect } from '../support/fixtures.mjs';
 
 const ANIMATION_SETTLE_MS = 600;
 
-export const [READER, SECOND_READER, OPERATOR] = TEST_LOGINS;
+export const [READER, , OPERATOR] = TEST_LOGINS;
 
 /** Options for openApp that leave requests matching `url` unanswered. */
 export const stallRequests = (url) => ({ beforeLaunch: (page) => page.route(url, () => {}) });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getTint, radii, spacing } from '../styles/theme';
+import { getTint, radii, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 24,
+    minHeight: sizes.badge,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
   },

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TAB_ROLE } from '../constants/roles';
+import { TAB_ROLE } from '../constants/accessibility';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';

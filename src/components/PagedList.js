@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextEnlarged } from '../hooks/useIsTextEnlarged';
+import { useGridColumnCount } from '../hooks/useGridColumnCount';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useIsOnline } from '../hooks/useStores';
-import { GRID_COLUMN_COUNT, spacing } from '../styles/theme';
+import { spacing } from '../styles/theme';
 import { useBottomPadding } from './layout/useBottomPadding';
 import LoadError from './states/LoadError';
 import RetryNotice from './states/RetryNotice';
 import Spinner from './states/Spinner';
 
-const GRID_CELL_MARGIN = spacing.md / 2;
 // New items arrive at the top, where they must be visible without scrolling.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -27,14 +26,20 @@ const PagedList = ({
   footer,
   skeleton,
   emptyState,
+  onScrollOffsetChange,
   ...flashListProps
 }) => {
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(list.loadFirstPage);
   const bottomPadding = useBottomPadding();
-  const gridColumnCount = useIsTextEnlarged() ? GRID_COLUMN_COUNT - 1 : GRID_COLUMN_COUNT;
+  const gridColumnCount = useGridColumnCount();
   const hasItems = items.length > 0;
   const fullWidthStyle = isGrid && styles.gridFullWidth;
+
+  const handleScroll = ({ nativeEvent: { contentOffset } }) => {
+    list.recordScrollOffset?.(contentOffset.y);
+    onScrollOffsetChange?.(contentOffset.y);
+  };
 
   const renderPlaceholder = () => {
     const hasLoaded = list.pageCount > 0;
@@ -52,6 +57,7 @@ const PagedList = ({
       numColumns={isGrid ? gridColumnCount : 1}
       refreshControl={refreshControl}
       onEndReached={list.status === 'loaded' ? list.loadNextPage : undefined}
+      onScroll={handleScroll}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
@@ -83,8 +89,8 @@ const PagedList = ({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screenEdge },
-  gridContent: { paddingHorizontal: spacing.screenEdge - GRID_CELL_MARGIN },
-  gridFullWidth: { paddingHorizontal: GRID_CELL_MARGIN },
+  gridContent: { paddingHorizontal: spacing.screenEdge - spacing.gridCell },
+  gridFullWidth: { paddingHorizontal: spacing.gridCell },
 });
 
 export default PagedList;

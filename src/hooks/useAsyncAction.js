@@ -1,18 +1,28 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { logUnexpectedError } from '../services/api/ApiError';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { useServices } from './useServices';
 
 /**
  * Tracks a user-started `action`. `run` ignores calls while the action is running, and reports a
- * failure in `errorMessage`, or in a toast with `showsErrorToast`.
+ * failure in `errorMessage`, or in a toast with `showsErrorToast` or after the component has
+ * unmounted.
  */
 export const useAsyncAction = (action, { showsErrorToast = false } = {}) => {
   const { showToast } = useServices();
   const [isRunning, setIsRunning] = useState(false);
+  const [hasSucceeded, setHasSucceeded] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
   // A second press can arrive before the state update renders.
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const run = async (...parameters) => {
     if (isRunningRef.current) {
@@ -23,10 +33,11 @@ export const useAsyncAction = (action, { showsErrorToast = false } = {}) => {
     setErrorMessage(null);
     try {
       await action(...parameters);
+      setHasSucceeded(true);
     } catch (error) {
       logUnexpectedError(error);
       const message = getErrorMessage(error.code);
-      if (showsErrorToast) {
+      if (showsErrorToast || !isMountedRef.current) {
         showToast({ tone: 'danger', message });
       } else {
         setErrorMessage(message);
@@ -37,5 +48,5 @@ export const useAsyncAction = (action, { showsErrorToast = false } = {}) => {
     }
   };
 
-  return { run, isRunning, errorMessage };
+  return { run, isRunning, hasSucceeded, errorMessage };
 };

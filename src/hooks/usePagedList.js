@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { getList } from '../stores/cache/listUpdates';
 import { useServices } from './useServices';
 import { useCacheStore } from './useStores';
@@ -12,6 +12,7 @@ export const usePagedList = (definition, { clearsOnUnmount = false } = {}) => {
   const { listLoader } = useServices();
   const { key } = definition;
   const list = useCacheStore((cache) => getList(cache, key));
+  const scrollOffsetRef = useRef(0);
 
   const loadFirstPage = useCallback(
     () => listLoader.loadFirstPage(definition),
@@ -22,7 +23,7 @@ export const usePagedList = (definition, { clearsOnUnmount = false } = {}) => {
     [listLoader, definition],
   );
   const revalidateList = useCallback(
-    () => listLoader.revalidateList(definition),
+    () => listLoader.revalidateList(definition, { isScrolled: scrollOffsetRef.current > 0 }),
     [listLoader, definition],
   );
 
@@ -38,5 +39,9 @@ export const usePagedList = (definition, { clearsOnUnmount = false } = {}) => {
 
   useSyncListener(revalidateList);
 
-  return { ...list, loadFirstPage, loadNextPage };
+  const recordScrollOffset = (offset) => {
+    scrollOffsetRef.current = offset;
+  };
+
+  return { ...list, loadFirstPage, loadNextPage, revalidateList, recordScrollOffset };
 };

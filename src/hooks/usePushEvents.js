@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { NOTIFICATION_LIST } from '../constants/lists';
-import { logUnexpectedError } from '../services/api/ApiError';
 import { useServices } from './useServices';
 import { useAccountStore } from './useStores';
 
@@ -15,18 +13,15 @@ export const usePushEvents = () => {
     if (!hasPushPermission) {
       return undefined;
     }
-    const { pushGateway, account, listLoader, readListLoader, showToast } = services;
+    const { pushGateway, notifications, showToast } = services;
 
     return pushGateway.onNotification(({ type, mangaId, body }) => {
       const openManga = () => navigation.push('MangaDetail', { mangaId });
-      account.loadMe().catch(logUnexpectedError);
+      notifications.reloadAfterLike(mangaId);
       if (type === 'opened') {
         openManga();
         return;
       }
-      listLoader.revalidateList(NOTIFICATION_LIST);
-      // The manga's read entry carries the review's new like count.
-      readListLoader.loadMangaDetail(mangaId).catch(logUnexpectedError);
       showToast({
         tone: 'likeActive',
         message: body,

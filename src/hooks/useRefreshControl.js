@@ -4,11 +4,11 @@ import { useAsyncAction } from './useAsyncAction';
 
 /** Returns a scroll view's `refreshControl`, which spins only for a pull. */
 export const useRefreshControl = (onRefresh) => {
-  const refresh = useAsyncAction(onRefresh);
+  const refreshAction = useAsyncAction(onRefresh);
   return (
     <RefreshControl
-      refreshing={refresh.isRunning}
-      onRefresh={refresh.run}
+      refreshing={refreshAction.isRunning}
+      onRefresh={refreshAction.run}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}

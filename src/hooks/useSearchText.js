@@ -1,14 +1,22 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 import { LIMITS } from '../services/api/generated/limits';
+import { sliceCharacters } from '../utils/text';
 
 const DEBOUNCE_MS = 300;
 
 /** Returns the debounced, trimmed text of a search field and the field's change handler. */
 export const useSearchText = () => {
-  const [typedText, setTypedText] = useState('');
-  const limitedText = [...typedText.trim()].slice(0, LIMITS.searchQuery).join('');
-  const [debouncedText] = useDebounce(limitedText, DEBOUNCE_MS);
-  // Clearing the field takes effect without the delay.
-  return [limitedText === '' ? '' : debouncedText, setTypedText];
+  const [searchText, setSearchText] = useState('');
+  const setSearchTextLater = useDebouncedCallback(setSearchText, DEBOUNCE_MS);
+
+  const setTypedText = (typedText) => {
+    const text = sliceCharacters(typedText.trim(), LIMITS.searchQuery);
+    setSearchTextLater(text);
+    if (text === '') {
+      setSearchTextLater.flush();
+    }
+  };
+
+  return [searchText, setTypedText];
 };

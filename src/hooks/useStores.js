@@ -11,7 +11,7 @@ export const useCacheStore = (selector) => useSelection(useServices().cacheStore
 
 export const useDraftsStore = (selector) => useSelection(useServices().draftsStore, selector);
 
-export const useNetworkStore = (selector) => useSelection(useServices().networkStore, selector);
+const useNetworkStore = (selector) => useSelection(useServices().networkStore, selector);
 
 export const usePendingWritesStore = (selector) =>
   useSelection(useServices().pendingWritesStore, selector);
@@ -21,3 +21,5 @@ export const useIsOnline = () => useNetworkStore((network) => network.isOnline);
 export const useManga = (mangaId) => useCacheStore((cache) => cache.mangaById[mangaId]);
 
 export const useDraft = (mangaId) => useDraftsStore((state) => state.draftsByMangaId[mangaId]);
+
+export const useHasDraft = (mangaId) => useDraftsStore((state) => mangaId in state.draftsByMangaId);

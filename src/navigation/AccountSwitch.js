@@ -7,11 +7,11 @@ const AccountSwitch = () => {
   const accountId = useAccountStore((account) => account.credentials?.id);
   const isTokenRejected = useAccountStore((account) => account.isTokenRejected);
 
-  if (!accountId) {
-    return <SignupScreen />;
-  }
   if (isTokenRejected) {
     return <SignedOutScreen />;
+  }
+  if (!accountId) {
+    return <SignupScreen />;
   }
   // The key discards every screen's state when another account is restored.
   return <RootStack key={accountId} />;

@@ -5,7 +5,7 @@ import MoveAccountScreen from '../screens/account/MoveAccountScreen';
 import AdminScreen from '../screens/admin/AdminScreen';
 import EditMangaScreen from '../screens/admin/catalog/EditMangaScreen';
 import NewMangaScreen from '../screens/admin/catalog/NewMangaScreen';
-import BlockedReadersScreen from '../screens/BlockedReadersScreen';
+import BlockListScreen from '../screens/BlockListScreen';
 import ComposeScreen from '../screens/compose/ComposeScreen';
 import ImportListScreen from '../screens/importList/ImportListScreen';
 import ImportPreviewScreen from '../screens/importList/ImportPreviewScreen';
@@ -44,7 +44,7 @@ const RootStack = () => {
         <Stack.Screen name="MoveAccount" component={MoveAccountScreen} />
         <Stack.Screen name="ImportList" component={ImportListScreen} />
         <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
-        <Stack.Screen name="BlockedReaders" component={BlockedReadersScreen} />
+        <Stack.Screen name="BlockList" component={BlockListScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="Admin" component={AdminScreen} />
         <Stack.Screen name="NewManga" component={NewMangaScreen} />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
-import { TAB_ROLE } from '../constants/roles';
+import { TAB_ROLE } from '../constants/accessibility';
 import { colors, radii, sizes, spacing } from '../styles/theme';
 
 const ICONS_BY_ROUTE = { Public: 'comment-quote', Mine: 'book-open-page-variant', Settings: 'cog' };

@@ -3,7 +3,7 @@ import Screen from '../components/layout/Screen';
 import ScrollContent from '../components/layout/ScrollContent';
 import EmptyState from '../components/states/EmptyState';
 import { useServices } from '../hooks/useServices';
-import { syncAccount } from '../services/startSync';
+import { syncUserData } from '../services/syncUserData';
 
 const RenderErrorScreen = ({ resetErrorBoundary }) => {
   const services = useServices();
@@ -11,7 +11,7 @@ const RenderErrorScreen = ({ resetErrorBoundary }) => {
   // Cached data may be the cause, and the server can supply all of it again.
   const reloadApp = () => {
     services.cacheWriter.clearCache();
-    syncAccount(services);
+    syncUserData(services);
     resetErrorBoundary();
   };
 

@@ -33,15 +33,16 @@ const RulesScreen = () => {
             </IconBullet>
             <IconBullet icon="database-outline" title="What we store">
               Your nickname, list, reviews, likes, notifications and their settings, requests,
-              reports and blocks, under a random account ID.
+              reports and blocks, under a random account ID. If an operator deletes a review, we
+              keep a fingerprint of its text so it can't be reposted.
             </IconBullet>
             <IconBullet icon="account-eye-outline" title="What others see">
-              Other readers see your nickname on your reviews, and when you like theirs. Only
-              operators see your account ID.
+              Other readers see your nickname on your reviews, and when you like theirs. Operators
+              can also see your account ID and read all your reviews.
             </IconBullet>
             <IconBullet icon="web" title="Your network address">
-              To limit abuse, we keep a scrambled copy of it for a few hours after you join or
-              restore. Covers load from other websites, which see that address.
+              To limit abuse, we keep it for a few hours after you join or restore. Covers load from
+              other websites, which see that address.
             </IconBullet>
             <IconBullet icon="trash-can-outline" title="It's your data">
               You can export your list or delete your account in Settings. Questions go to{' '}

@@ -3,9 +3,14 @@ import { mergeMe } from '../stores/cache/recordUpdates';
 import { logUnexpectedError } from './api/ApiError';
 
 export const createAccountService = (dependencies) => {
-  const { api, accountStore, pendingWritesStore, draftsStore, cacheWriter } = dependencies;
+  const { api, accountStore, pendingWritesStore, draftsStore, cacheStore, cacheWriter } =
+    dependencies;
   let isSigningUp = false;
   let isVerifyingToken = false;
+
+  const hasUnsentData = () =>
+    pendingWritesStore.getState().writes.length > 0 ||
+    Object.keys(draftsStore.getState().draftsByMangaId).length > 0;
 
   const clearLocalData = () => {
     pendingWritesStore.setState({ writes: [] });
@@ -14,7 +19,8 @@ export const createAccountService = (dependencies) => {
   };
 
   const switchCredentials = (credentials) => {
-    if (credentials.id !== accountStore.getState().credentials?.id) {
+    const previousId = accountStore.getState().credentials?.id ?? cacheStore.getState().me?.id;
+    if (credentials.id !== previousId) {
       clearLocalData();
     }
     accountStore.setState({ credentials, isTokenRejected: false, signupErrorCode: null });
@@ -31,6 +37,11 @@ export const createAccountService = (dependencies) => {
     if (isSigningUp || accountStore.getState().credentials) {
       return;
     }
+    // Unsent data without credentials means that the stored credentials were damaged.
+    if (hasUnsentData()) {
+      accountStore.setState({ isTokenRejected: true });
+      return;
+    }
     isSigningUp = true;
     accountStore.setState({ signupErrorCode: null });
     try {
@@ -41,6 +52,11 @@ export const createAccountService = (dependencies) => {
     } finally {
       isSigningUp = false;
     }
+  };
+
+  const createRecoveryCode = async () => {
+    const { data } = await api.POST('/me/recovery-code');
+    return data.recoveryCode;
   };
 
   const restoreAccount = async (recoveryCode) => {
@@ -95,6 +111,7 @@ export const createAccountService = (dependencies) => {
     acceptRules,
     signUp,
     createAccount,
+    createRecoveryCode,
     restoreAccount,
     deleteAccount,
     loadMe,

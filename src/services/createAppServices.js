@@ -1,14 +1,15 @@
 import { createStores } from '../stores/createStores';
-import { createCatalogService } from './admin/createCatalogService';
-import { createModerationService } from './admin/createModerationService';
 import { createApiClient } from './api/createApiClient';
 import { createCacheWriter } from './cache/createCacheWriter';
 import { createListLoader } from './cache/createListLoader';
 import { createReadListLoader } from './cache/createReadListLoader';
 import { createReviewLoader } from './cache/createReviewLoader';
 import { createAccountService } from './createAccountService';
+import { createCatalogService } from './createCatalogService';
 import { createListTransferService } from './createListTransferService';
+import { createModerationService } from './createModerationService';
 import { createNetworkMonitor } from './createNetworkMonitor';
+import { createNotificationService } from './createNotificationService';
 import { createSafetyService } from './createSafetyService';
 import { createPushRegistration } from './push/createPushRegistration';
 import { createDraftService } from './writes/createDraftService';
@@ -57,9 +58,9 @@ export const createAppServices = (platform) => {
   services.networkMonitor = createNetworkMonitor(services);
 
   services.cacheWriter = createCacheWriter(services);
+  services.reviewLoader = createReviewLoader(services);
   services.listLoader = createListLoader(services);
   services.readListLoader = createReadListLoader(services);
-  services.reviewLoader = createReviewLoader(services);
 
   services.drafts = createDraftService(services);
   services.writeQueue = createWriteQueue({
@@ -69,6 +70,7 @@ export const createAppServices = (platform) => {
   services.reading = createReadingService(services);
 
   services.account = createAccountService(services);
+  services.notifications = createNotificationService(services);
   services.safety = createSafetyService(services);
   services.listTransfer = createListTransferService(services);
   services.catalog = createCatalogService(services);

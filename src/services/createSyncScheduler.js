@@ -7,7 +7,7 @@ const BACKOFF_RESET_MS = 60_000;
  * which one request fails and another succeeds looks like a reconnect, and so requests the next.
  */
 export const createSyncScheduler = (runSync) => {
-  let syncCount = 0;
+  let consecutiveSyncCount = 0;
   let lastSyncTime = 0;
   let isSyncDelayed = false;
   let intervalTimer = null;
@@ -18,14 +18,14 @@ export const createSyncScheduler = (runSync) => {
       return;
     }
     const isConsecutive = Date.now() - lastSyncTime < BACKOFF_RESET_MS;
-    syncCount = isConsecutive ? syncCount + 1 : 1;
+    consecutiveSyncCount = isConsecutive ? consecutiveSyncCount + 1 : 1;
     lastSyncTime = Date.now();
     intervalTimer = setTimeout(() => {
       intervalTimer = null;
       if (isSyncDelayed) {
         requestSync();
       }
-    }, getRetryDelayMs(syncCount));
+    }, getRetryDelayMs(consecutiveSyncCount));
     runSync();
   };
 
@@ -33,7 +33,7 @@ export const createSyncScheduler = (runSync) => {
   const resetBackoff = () => {
     clearTimeout(intervalTimer);
     intervalTimer = null;
-    syncCount = 0;
+    consecutiveSyncCount = 0;
   };
 
   return { requestSync, resetBackoff };

@@ -1,23 +1,6 @@
-import { logUnexpectedError } from './api/ApiError';
+import { watchMissingTexts } from './cache/watchMissingTexts';
 import { createSyncScheduler } from './createSyncScheduler';
-
-/** Creates the account if there is none. Otherwise sends the queue and reloads the account's data. */
-export const syncAccount = ({
-  account,
-  accountStore,
-  pushRegistration,
-  readListLoader,
-  writeQueue,
-}) => {
-  if (!accountStore.getState().credentials) {
-    account.signUp();
-    return;
-  }
-  writeQueue.flushWrites();
-  readListLoader.loadReadList();
-  pushRegistration.checkPushPermission().catch(logUnexpectedError);
-  account.loadMe().then(pushRegistration.syncPushToken).catch(logUnexpectedError);
-};
+import { syncUserData } from './syncUserData';
 
 /**
  * Synchronizes with the server now, on reconnect, on foreground and when the account changes,
@@ -25,10 +8,10 @@ export const syncAccount = ({
  */
 export const startSync = (services) => {
   const { accountStore, networkStore, appState, connectivity } = services;
-  const { networkMonitor, reviewLoader, writeQueue } = services;
+  const { networkMonitor, writeQueue } = services;
 
   const { requestSync, resetBackoff } = createSyncScheduler(() => {
-    syncAccount(services);
+    syncUserData(services);
     networkStore.setState(({ syncCount }) => ({ syncCount: syncCount + 1 }));
   });
 
@@ -42,7 +25,7 @@ export const startSync = (services) => {
   const cleanups = [
     writeQueue.startQueue(),
     networkMonitor.startMonitoring(),
-    reviewLoader.watchMissingTexts(),
+    watchMissingTexts(services),
     connectivity.subscribe((isConnected) => {
       if (!isConnected) {
         resetBackoff();
@@ -56,13 +39,13 @@ export const startSync = (services) => {
     }),
     accountStore.subscribe((state, previousState) => {
       if (state.credentials !== previousState.credentials) {
-        syncAccount(services);
+        syncUserData(services);
       }
     }),
     () => appStateSubscription.remove(),
     resetBackoff,
   ];
 
-  syncAccount(services);
+  syncUserData(services);
   return () => cleanups.forEach((cleanup) => cleanup());
 };

@@ -6,7 +6,7 @@
 //   { type: 'saveReadEntry', manga, text? }
 //   { type: 'deleteReadEntry', manga }
 import { compact, orderBy, uniq } from 'es-toolkit';
-import { PLACEHOLDER_NAME } from '../utils/text';
+import { getDisplayName } from '../utils/text';
 
 export const isReadEntryWrite = (write) => write.type !== 'setLike';
 
@@ -98,9 +98,9 @@ export const resolveReviews = (cache, writes, references) =>
 /** Returns the user's reviews that exist only in the queue, newest first. */
 export const selectUnsentReviews = (cache, writes) => {
   const writeIds = writes.map((write) => write.id);
-  return getWrittenMangaIds(writes)
+  const reviews = getWrittenMangaIds(writes)
     .map((mangaId) => selectReadEntry(cache, writes, mangaId)?.review)
     .filter((review) => writeIds.includes(review?.id))
-    .map((review) => ({ ...review, authorNickname: cache.me?.nickname || PLACEHOLDER_NAME }))
-    .reverse();
+    .map((review) => ({ ...review, authorNickname: getDisplayName(cache.me?.nickname) }));
+  return orderBy(reviews, ['createdAt'], ['desc']);
 };

@@ -34,7 +34,7 @@ export const getTint = (colorName) => `${colors[colorName]}26`;
 export const accentGradient = [colors.accentLight, colors.accentStrong];
 
 // Each weight is its own font family. Adding fontWeight makes Android use the system font.
-export const fonts = {
+const fonts = {
   medium: 'Manrope-Medium',
   semiBold: 'Manrope-SemiBold',
   bold: 'Manrope-Bold',
@@ -66,7 +66,7 @@ export const typography = {
   coverTitle: { fontFamily: fonts.extraBold, fontSize: 11, lineHeight: 14 },
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screenEdge: 20, xl: 32 };
+export const spacing = { xs: 4, gridCell: 6, sm: 8, md: 12, lg: 16, screenEdge: 20, xl: 32 };
 
 export const radii = {
   smallCover: 8,
@@ -78,9 +78,9 @@ export const radii = {
   full: 999,
 };
 
-export const sizes = { touchTarget: 44, control: 52, tabBar: 54 };
+export const sizes = { badge: 24, touchTarget: 44, control: 52, tabBar: 54 };
 
-export const GRID_COLUMN_COUNT = 3;
+export const coverWidths = { tiny: 34, small: 48, large: 120 };
 
 export const iconSizes = { xs: 13, sm: 18, md: 22, lg: 24, xl: 44 };
 

@@ -1,7 +1,11 @@
 export const PLACEHOLDER_NAME = 'Nameless';
 
+export const getDisplayName = (nickname) => nickname || PLACEHOLDER_NAME;
+
 /** Counts Unicode code points after trimming, as the server does. */
 export const countCharacters = (text) => [...text.trim()].length;
+
+export const sliceCharacters = (text, maxLength) => [...text].slice(0, maxLength).join('');
 
 export const formatCount = (count) => count.toLocaleString('en-US');
 
@@ -17,9 +21,6 @@ export const findLengthError = (text, limit = Infinity) => {
 
 /** Returns the first `maxLength` code points of `text`, with an ellipsis if it was longer. */
 export const truncateText = (text, maxLength) => {
-  const characters = [...text];
-  if (characters.length <= maxLength) {
-    return text;
-  }
-  return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
+  const slicedText = sliceCharacters(text, maxLength);
+  return slicedText === text ? text : `${slicedText.trimEnd()}…`;
 };

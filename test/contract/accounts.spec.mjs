@@ -44,7 +44,7 @@ describeEachServer((test) => {
       server.sendRequest(user, 'PUT', `/read-entries/${review.mangaId}`, {}),
       server.sendRequest(user, 'DELETE', `/read-entries/${review.mangaId}`),
       server.sendRequest(user, 'PUT', `/likes/${review.id}`),
-      server.sendRequest(user, 'PUT', '/me', { nickname: 'Kappa' }),
+      server.sendRequest(user, 'PUT', '/me', { nickname: '' }),
       server.sendRequest(user, 'POST', '/title-requests', { title: 'Pluto' }),
     ]);
 

@@ -18,7 +18,7 @@ const getMe = ({ serializeMe }) => Response.json(serializeMe());
 
 const updateMe = ({ user, body, serializeMe }) => {
   const nickname = body.nickname?.trim() ?? user.nickname;
-  if (user.banned && nickname !== user.nickname) {
+  if (user.banned && body.nickname !== undefined) {
     return createBannedResponse();
   }
   Object.assign(user, pick(body, ['notifyLikes', 'pushToken']), { nickname });

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSheet } from '../../hooks/useSheet';
-import ConfirmSheet from '../overlays/ConfirmSheet';
+import ConfirmationSheet from '../overlays/ConfirmationSheet';
 
 /** Asks before the user leaves a screen that `hasChanges`. */
 const DiscardChangesSheet = ({ hasChanges }) => {
@@ -15,7 +15,7 @@ const DiscardChangesSheet = ({ hasChanges }) => {
   }, [navigation, hasChanges]);
 
   return (
-    <ConfirmSheet
+    <ConfirmationSheet
       sheet={sheet}
       title="Discard what you typed?"
       message="It hasn't been saved."

@@ -1,13 +1,13 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { getCoverArt } from '../../styles/coverArt';
-import { colors, radii, spacing } from '../../styles/theme';
+import { colors, coverWidths, radii, spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import CoverArt from './CoverArt';
 
 const SIZES = {
-  tiny: { style: { width: 34, borderRadius: radii.smallCover } },
-  small: { style: { width: 48, borderRadius: radii.smallCover } },
-  large: { style: { width: 120 }, hasTitleBand: true },
+  tiny: { style: { width: coverWidths.tiny, borderRadius: radii.smallCover } },
+  small: { style: { width: coverWidths.small, borderRadius: radii.smallCover } },
+  large: { style: { width: coverWidths.large }, hasTitleBand: true },
   fill: { style: { width: '100%' }, hasTitleBand: true },
 };
 

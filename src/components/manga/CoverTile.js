@@ -30,7 +30,7 @@ const CoverTile = ({ mangaId, badge, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.sm, marginHorizontal: spacing.md / 2, marginBottom: spacing.lg },
+  tile: { gap: spacing.sm, marginHorizontal: spacing.gridCell, marginBottom: spacing.lg },
   badgeArea: { position: 'absolute', inset: spacing.xs, alignItems: 'flex-start' },
   badge: { backgroundColor: colors.coverOverlay, gap: spacing.xs / 2, paddingLeft: spacing.xs },
 });

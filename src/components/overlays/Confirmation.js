@@ -35,7 +35,13 @@ const Confirmation = ({
         isBusy={confirmAction.isRunning}
         onPress={confirmAction.run}
       />
-      <Button isLarge variant="text" label={cancelLabel} onPress={onClose} />
+      <Button
+        isLarge
+        variant="text"
+        label={cancelLabel}
+        isDisabled={confirmAction.isRunning}
+        onPress={onClose}
+      />
     </>
   );
 };

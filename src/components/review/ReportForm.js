@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { REPORT_REASONS } from '../../constants/reportReasons';
+import { LABELS_BY_REPORT_REASON } from '../../constants/reportReasons';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import AppText from '../AppText';
@@ -13,7 +13,7 @@ const ReportForm = ({ reviewId, onClose }) => {
   const { safety, showToast } = useServices();
   const [selectedReason, setSelectedReason] = useState(null);
 
-  const sendReport = useAsyncAction(async () => {
+  const sendReportAction = useAsyncAction(async () => {
     await safety.reportReview(reviewId, selectedReason);
     onClose();
     showToast({ message: 'Report sent. Thank you.' });
@@ -28,7 +28,7 @@ const ReportForm = ({ reviewId, onClose }) => {
         Only our operators see reports.
       </AppText>
       <View role="radiogroup">
-        {Object.entries(REPORT_REASONS).map(([reason, { description }]) => (
+        {Object.entries(LABELS_BY_REPORT_REASON).map(([reason, { description }]) => (
           <MenuRow
             key={reason}
             role="radio"
@@ -40,14 +40,14 @@ const ReportForm = ({ reviewId, onClose }) => {
           </MenuRow>
         ))}
       </View>
-      {sendReport.errorMessage && <Notice message={sendReport.errorMessage} />}
+      {sendReportAction.errorMessage && <Notice message={sendReportAction.errorMessage} />}
       <Button
         isLarge
         variant="primary"
         label="Send report"
         isDisabled={!selectedReason}
-        isBusy={sendReport.isRunning}
-        onPress={sendReport.run}
+        isBusy={sendReportAction.isRunning}
+        onPress={sendReportAction.run}
       />
     </>
   );

@@ -1,22 +1,26 @@
 import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { GRID_COLUMN_COUNT, spacing } from '../../styles/theme';
+import { useGridColumnCount } from '../../hooks/useGridColumnCount';
+import { spacing } from '../../styles/theme';
 import Skeleton from './Skeleton';
 import SkeletonCover from './SkeletonCover';
 import SkeletonLines from './SkeletonLines';
 
-const GridSkeleton = () => (
-  <Skeleton count={4}>
-    <View style={styles.row}>
-      {range(GRID_COLUMN_COUNT).map((columnIndex) => (
-        <View key={columnIndex} style={styles.tile}>
-          <SkeletonCover width="100%" />
-          <SkeletonLines widths={['75%']} />
-        </View>
-      ))}
-    </View>
-  </Skeleton>
-);
+const GridSkeleton = () => {
+  const columnCount = useGridColumnCount();
+  return (
+    <Skeleton count={4}>
+      <View style={styles.row}>
+        {range(columnCount).map((columnIndex) => (
+          <View key={columnIndex} style={styles.tile}>
+            <SkeletonCover width="100%" />
+            <SkeletonLines widths={['75%']} />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles/theme';
+import { coverWidths, spacing } from '../../styles/theme';
 import SkeletonCover from './SkeletonCover';
 import SkeletonLines from './SkeletonLines';
 
 const SkeletonRow = () => (
   <View style={styles.row}>
-    <SkeletonCover width={48} />
+    <SkeletonCover width={coverWidths.small} />
     <SkeletonLines widths={['70%', '40%']} />
   </View>
 );

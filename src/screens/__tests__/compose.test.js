@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhone } from '../../../test/createPhone';
-import { fillField, openCompose, pressButton, sendReview, settleApp } from '../../../test/gestures';
+import {
+  fillField,
+  openCompose,
+  pressButton,
+  sendReview,
+  flushAppUpdates,
+} from '../../../test/gestures';
 import { getCard } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { createMemoryServer } from '../../../test/server/createMemoryServer.mjs';
@@ -47,7 +53,7 @@ describe('for a new title', () => {
     await fillField('Review', 'Gesicht remembers.');
     const sendButton = screen.getByRole('button', { name: 'Send' });
 
-    await settleApp(() => {
+    await flushAppUpdates(() => {
       fireEvent.press(sendButton);
       fireEvent.press(sendButton);
     });
@@ -139,7 +145,7 @@ describe('for a reviewed title', () => {
     await openCompose('Pluto');
     expect(screen.queryByLabelText('Review')).toBeNull();
 
-    await settleApp(releaseDetail);
+    await flushAppUpdates(releaseDetail);
     expect(screen.getByLabelText('Review')).toHaveDisplayValue('First.');
   });
 });

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../../../test/createPhone';
 import {
+  fillField,
   openCompose,
+  selectTab,
   pressButton,
   sendReview,
   setConnected,
-  settleApp,
+  flushAppUpdates,
 } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
 import { createMemoryServer } from '../../../test/server/createMemoryServer.mjs';
@@ -36,7 +38,18 @@ it('says why a Send failed after the user left Compose', async () => {
   await sendReview('Gesicht remembers.');
   await pressButton('Back');
 
-  await settleApp(releaseResponse);
+  await flushAppUpdates(releaseResponse);
 
   expect(screen.getByText("Your account can't post right now.")).toBeOnTheScreen();
+});
+
+it('keeps a rejected draft reachable from Mine after it is edited', async () => {
+  await sendReview('Gesicht remembers.');
+  await fillField('Review', 'Gesicht remembers everything.');
+  await pressButton('Back');
+  await pressButton('Close');
+
+  await selectTab('Mine');
+
+  expect(screen.getByText("Your review of Pluto wasn't sent.")).toBeOnTheScreen();
 });

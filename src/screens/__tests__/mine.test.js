@@ -79,9 +79,13 @@ describe('with no titles', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('shows the empty state, which leads to Search', async () => {
+  it('shows the empty state', async () => {
     await openMine();
     expect(screen.getByText("Add a manga you've read")).toBeOnTheScreen();
+  });
+
+  it('opens Search from the empty state', async () => {
+    await openMine();
 
     await pressButton('Add a manga');
     expect(screen.getByLabelText('Title or author')).toBeOnTheScreen();
@@ -94,4 +98,15 @@ describe('with no titles', () => {
 
     expect(screen.getByLabelText("Couldn't load. Pull to retry.")).toBeOnTheScreen();
   });
+});
+
+it.each(['journey’s', 'ＥＮＤ'])('finds "Journey\'s End" by "%s"', async (filterText) => {
+  server.createReadEntry({ user, manga });
+  server.createReadEntry({ user, manga: server.createManga({ title: "Journey's End" }) });
+  await openMine();
+  await pressButton('Search my list');
+
+  await fillField('Find in my list', filterText);
+
+  expect(getTileLabels()).toEqual(["Journey's End"]);
 });

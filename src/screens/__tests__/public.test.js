@@ -8,7 +8,7 @@ import {
   pullToRefresh,
   scrollToRow,
   selectTab,
-  settleApp,
+  flushAppUpdates,
 } from '../../../test/gestures';
 import { getCard, getCardElements } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
@@ -75,7 +75,7 @@ describe('a review of an unread manga', () => {
     await renderApp(phone);
     const likeButton = screen.getByRole('button', { name: 'Like, 0 likes' });
 
-    await settleApp(() => {
+    await flushAppUpdates(() => {
       fireEvent.press(likeButton);
       fireEvent.press(likeButton);
     });
@@ -95,7 +95,7 @@ describe('a review of an unread manga', () => {
   });
 });
 
-it("shows the user's own review as Nameless, with no Like button", async () => {
+it("shows no Like button on the user's own review", async () => {
   server.createReview({ user, manga });
 
   await renderApp(phone);

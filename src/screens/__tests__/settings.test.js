@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPhone } from '../../../test/createPhone';
-import { fillField, pressButton, selectTab, settleApp } from '../../../test/gestures';
+import { fillField, pressButton, selectTab, flushAppUpdates } from '../../../test/gestures';
 import { renderApp } from '../../../test/renderApp';
 import { createMemoryServer } from '../../../test/server/createMemoryServer.mjs';
 
@@ -74,7 +74,7 @@ it('shows the error state when the account fails to load', async () => {
 it('names the list and the unsent text that a restore would leave behind', async () => {
   server.createReadEntry({ user });
   await openSettings();
-  await settleApp(() => phone.services.drafts.saveDraft({ manga, text: 'Half a thought' }));
+  await flushAppUpdates(() => phone.services.drafts.saveDraft({ manga, text: 'Half a thought' }));
   await pressButton('Move to a new phone');
   await fillField('Recovery code', 'ANY-CODE');
 

@@ -9,12 +9,11 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 
 const RecoveryCodeCard = () => {
-  const { api, clipboard, showToast } = useServices();
+  const { account, clipboard, showToast } = useServices();
   const [recoveryCode, setRecoveryCode] = useState(null);
 
-  const createCode = useAsyncAction(async () => {
-    const { data } = await api.POST('/me/recovery-code');
-    setRecoveryCode(data.recoveryCode);
+  const createCodeAction = useAsyncAction(async () => {
+    setRecoveryCode(await account.createRecoveryCode());
   });
 
   const copyCode = () => {
@@ -39,7 +38,7 @@ const RecoveryCodeCard = () => {
       <AppText variant="caption" color="textMuted">
         Shown once. Making a new code cancels {recoveryCode ? 'this one' : 'the last'}.
       </AppText>
-      {createCode.errorMessage && <Notice message={createCode.errorMessage} />}
+      {createCodeAction.errorMessage && <Notice message={createCodeAction.errorMessage} />}
       {recoveryCode ? (
         <Button
           isLarge
@@ -54,8 +53,8 @@ const RecoveryCodeCard = () => {
           variant="primary"
           icon="key-outline"
           label="Make a code"
-          isBusy={createCode.isRunning}
-          onPress={createCode.run}
+          isBusy={createCodeAction.isRunning}
+          onPress={createCodeAction.run}
         />
       )}
     </Card>

@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import TextBox from '../../components/form/TextBox';
 import Notice from '../../components/Notice';
-import ConfirmSheet from '../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../components/overlays/ConfirmationSheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
@@ -15,14 +15,14 @@ const RestoreForm = ({ buttonVariant }) => {
   const localData = useLocalDataDescription();
   const warningSheet = useSheet();
 
-  const restoreAccount = useAsyncAction(async () => {
+  const restoreAccountAction = useAsyncAction(async () => {
     await account.restoreAccount(recoveryCode);
     showToast({ message: 'Account restored' });
   });
 
   // The warning comes first, because the request that identifies the code's account also signs
   // out that account's other phone.
-  const handleRestorePress = localData === '' ? restoreAccount.run : warningSheet.open;
+  const handleRestorePress = localData === '' ? restoreAccountAction.run : warningSheet.open;
 
   return (
     <Card>
@@ -32,24 +32,24 @@ const RestoreForm = ({ buttonVariant }) => {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        isInvalid={Boolean(restoreAccount.errorMessage)}
+        isInvalid={Boolean(restoreAccountAction.errorMessage)}
         onChangeText={setRecoveryCode}
       />
-      {restoreAccount.errorMessage && <Notice message={restoreAccount.errorMessage} />}
+      {restoreAccountAction.errorMessage && <Notice message={restoreAccountAction.errorMessage} />}
       <Button
         isLarge
         variant={buttonVariant}
         label="Restore my account"
         isDisabled={recoveryCode.trim() === ''}
-        isBusy={restoreAccount.isRunning}
+        isBusy={restoreAccountAction.isRunning}
         onPress={handleRestorePress}
       />
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={warningSheet}
         title="Restore on this phone?"
         message={`If the code belongs to a different account, you'll leave behind ${localData}. If it's for this account, you keep everything.`}
         confirmLabel="Restore"
-        onConfirm={restoreAccount.run}
+        onConfirm={restoreAccountAction.run}
       />
     </Card>
   );

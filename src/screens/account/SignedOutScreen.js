@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import ConfirmSheet from '../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../components/overlays/ConfirmationSheet';
 import EmptyState from '../../components/states/EmptyState';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
@@ -26,7 +26,7 @@ const SignedOutScreen = () => {
         <RestoreForm buttonVariant="primary" />
         <Button isLarge variant="text" label="Start fresh" onPress={startFreshSheet.open} />
       </ScrollContent>
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={startFreshSheet}
         title="Start fresh?"
         message={`You'll get a new, empty account${localData && `, and leave behind ${localData}`}.`}

@@ -14,7 +14,7 @@ const SignupScreen = () => {
   const { account } = useServices();
   const isOnline = useIsOnline();
   const errorCode = useAccountStore((state) => state.signupErrorCode);
-  const retrySignup = useAsyncAction(account.signUp);
+  const retrySignupAction = useAsyncAction(account.signUp);
 
   const renderContent = () => {
     if (isOnline && !errorCode) {
@@ -35,8 +35,8 @@ const SignupScreen = () => {
         <Button
           icon="refresh"
           label="Try again"
-          isBusy={retrySignup.isRunning}
-          onPress={retrySignup.run}
+          isBusy={retrySignupAction.isRunning}
+          onPress={retrySignupAction.run}
         />
       </EmptyState>
     );

@@ -2,13 +2,13 @@ import Screen from '../../components/layout/Screen';
 import StackHeader from '../../components/layout/StackHeader';
 import MangaPlaceholder from '../../components/states/MangaPlaceholder';
 import { useMangaDetail } from '../../hooks/useMangaDetail';
-import { useDraftsStore } from '../../hooks/useStores';
+import { useHasDraft } from '../../hooks/useStores';
 import ReviewEditor from './ReviewEditor';
 
 const ComposeScreen = ({ navigation, route }) => {
   const { mangaId } = route.params;
   const { manga, readEntry, isReadEntryKnown, error, reloadData } = useMangaDetail(mangaId);
-  const hasDraft = useDraftsStore((state) => mangaId in state.draftsByMangaId);
+  const hasDraft = useHasDraft(mangaId);
 
   // Replaces the finished flow, so that Back from Manga Detail returns to where the flow began.
   const openMangaDetail = () => {

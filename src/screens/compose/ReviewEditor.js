@@ -7,7 +7,7 @@ import Screen from '../../components/layout/Screen';
 import StackHeader from '../../components/layout/StackHeader';
 import MangaRow from '../../components/manga/MangaRow';
 import Notice from '../../components/Notice';
-import ConfirmSheet from '../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../components/overlays/ConfirmationSheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
@@ -26,7 +26,7 @@ const ReviewEditor = ({ manga, readEntry, onSent }) => {
   const discardSheet = useSheet();
   const lengthError = findLengthError(text, LIMITS.reviewText);
 
-  const sendReview = useAsyncAction(async () => {
+  const sendReviewAction = useAsyncAction(async () => {
     const outcome = await reading.sendReview(manga.id, text);
     const hasLeftScreen = !navigation.isFocused();
     const errorCode = drafts.getDraft(manga.id)?.errorCode;
@@ -45,8 +45,8 @@ const ReviewEditor = ({ manga, readEntry, onSent }) => {
           variant="primary"
           label="Send"
           isDisabled={Boolean(lengthError)}
-          isBusy={sendReview.isRunning}
-          onPress={sendReview.run}
+          isBusy={sendReviewAction.isRunning}
+          onPress={sendReviewAction.run}
         />
       </StackHeader>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -68,14 +68,14 @@ const ReviewEditor = ({ manga, readEntry, onSent }) => {
           aria-label="Review"
           placeholder="What did you think? You can also leave this empty."
           initialText={text}
-          readOnly={sendReview.isRunning}
+          readOnly={sendReviewAction.isRunning}
           isInvalid={Boolean(lengthError)}
           onChangeText={changeText}
           style={styles.textBox}
         />
         <EditorFooter text={text} lengthError={lengthError} hasSavedReview={savedText !== ''} />
       </ScrollView>
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={discardSheet}
         title="Discard this draft?"
         message="What you typed since you last sent will be gone."

@@ -27,7 +27,7 @@ export const useReviewDraft = (manga, savedText) => {
     if (text.trim() === '' || text.trim() === savedText) {
       drafts.deleteDraft(manga.id);
     } else {
-      drafts.saveDraft({ manga, text });
+      drafts.saveDraft({ ...draft, manga, text });
     }
   };
 

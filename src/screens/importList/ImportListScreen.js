@@ -21,15 +21,21 @@ const ImportListScreen = ({ navigation }) => {
   const hasPastedText = pastedText.trim() !== '';
   const isFocused = useIsFocused();
 
-  const previewFile = useAsyncAction(async () => {
+  const openPreview = (preview) => {
+    if (navigation.isFocused()) {
+      navigation.navigate('ImportPreview', { preview });
+    }
+  };
+
+  const previewFileAction = useAsyncAction(async () => {
     const file = await files.pickFile();
     if (file) {
-      navigation.navigate('ImportPreview', { preview: await listTransfer.previewFile(file) });
+      openPreview(await listTransfer.previewFile(file));
     }
   });
 
-  const previewText = useAsyncAction(async () => {
-    navigation.navigate('ImportPreview', { preview: await listTransfer.previewText(pastedText) });
+  const previewTextAction = useAsyncAction(async () => {
+    openPreview(await listTransfer.previewText(pastedText));
   });
 
   return (
@@ -43,13 +49,13 @@ const ImportListScreen = ({ navigation }) => {
           <IconBullet icon="file-document-outline">
             A MyAnimeList manga export (.xml or .xml.gz), or a CSV from Atogaki.
           </IconBullet>
-          {previewFile.errorMessage && <Notice message={previewFile.errorMessage} />}
+          {previewFileAction.errorMessage && <Notice message={previewFileAction.errorMessage} />}
           <Button
             isLarge
             variant="primary"
             label="Choose a file"
-            isBusy={previewFile.isRunning}
-            onPress={previewFile.run}
+            isBusy={previewFileAction.isRunning}
+            onPress={previewFileAction.run}
           />
         </Card>
         <Section label="Or paste titles">
@@ -62,13 +68,13 @@ const ImportListScreen = ({ navigation }) => {
               onChangeText={setPastedText}
               style={styles.textBox}
             />
-            {previewText.errorMessage && <Notice message={previewText.errorMessage} />}
+            {previewTextAction.errorMessage && <Notice message={previewTextAction.errorMessage} />}
             <Button
               isLarge
               label="Find these titles"
               isDisabled={!hasPastedText}
-              isBusy={previewText.isRunning}
-              onPress={previewText.run}
+              isBusy={previewTextAction.isRunning}
+              onPress={previewTextAction.run}
             />
           </Card>
         </Section>

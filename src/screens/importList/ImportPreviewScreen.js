@@ -30,9 +30,11 @@ const ImportPreviewScreen = ({ navigation, route }) => {
 
   const toggleManga = (mangaId) => setSelectedIds((ids) => xor(ids, [mangaId]));
 
-  const addTitles = useAsyncAction(async () => {
+  const addTitlesAction = useAsyncAction(async () => {
     showToast({ message: describeImport(await listTransfer.addTitles(selectedIds)) });
-    navigation.popTo('Tabs', { screen: 'Mine' });
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'Mine' });
+    }
   });
 
   return (
@@ -49,14 +51,14 @@ const ImportPreviewScreen = ({ navigation, route }) => {
         contentContainerStyle={styles.list}
       />
       <View style={[styles.footer, useBottomPadding()]}>
-        {addTitles.errorMessage && <Notice message={addTitles.errorMessage} />}
+        {addTitlesAction.errorMessage && <Notice message={addTitlesAction.errorMessage} />}
         <Button
           isLarge
           variant="primary"
           label={`Add ${formatQuantity(selectedIds.length, 'title')}`}
           isDisabled={selectedIds.length === 0}
-          isBusy={addTitles.isRunning}
-          onPress={addTitles.run}
+          isBusy={addTitlesAction.isRunning}
+          onPress={addTitlesAction.run}
         />
       </View>
     </Screen>

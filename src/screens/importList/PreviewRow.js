@@ -8,7 +8,7 @@ import MenuRow from '../../components/MenuRow';
 import SectionLabel from '../../components/SectionLabel';
 import { LIMITS } from '../../services/api/generated/limits';
 import { spacing } from '../../styles/theme';
-import { truncateText } from '../../utils/text';
+import { sliceCharacters } from '../../utils/text';
 
 /** Renders one row from buildPreviewRows. */
 const PreviewRow = ({ row, selectedIds, onToggle }) => {
@@ -29,7 +29,7 @@ const PreviewRow = ({ row, selectedIds, onToggle }) => {
   }
 
   if (row.type === 'unmatched') {
-    const title = truncateText(row.title, LIMITS.requestTitle);
+    const title = sliceCharacters(row.title, LIMITS.requestTitle);
     return (
       <MenuRow label={title}>
         <Button

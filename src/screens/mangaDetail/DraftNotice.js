@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../components/Notice';
-import { useDraftsStore } from '../../hooks/useStores';
+import { useHasDraft } from '../../hooks/useStores';
 
 const DraftNotice = ({ mangaId }) => {
   const navigation = useNavigation();
-  const hasDraft = useDraftsStore((state) => mangaId in state.draftsByMangaId);
+  const hasDraft = useHasDraft(mangaId);
   if (!hasDraft) {
     return null;
   }

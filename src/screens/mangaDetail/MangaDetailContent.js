@@ -66,9 +66,7 @@ const MangaDetailContent = ({ detail: { manga, readEntry, reloadData }, reviewLi
       <PagedList
         list={{ ...reviewList, loadFirstPage: reloadScreen }}
         renderItem={renderItem}
-        onScroll={(event) =>
-          setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
-        }
+        onScrollOffsetChange={(offset) => setIsTitleHidden(offset > TITLE_HIDDEN_OFFSET)}
         header={header}
         skeleton={<CardListSkeleton />}
         emptyState={emptyState}

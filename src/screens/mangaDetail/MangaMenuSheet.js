@@ -23,7 +23,7 @@ const MangaMenuSheet = ({ sheet }) => {
     return null;
   }
 
-  const removeItem = {
+  const removalMenuItem = {
     label: 'Remove from my list',
     icon: 'book-remove-outline',
     isDestructive: true,
@@ -41,7 +41,7 @@ const MangaMenuSheet = ({ sheet }) => {
 
   return (
     <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close}>
-      <SheetMenu items={[removeItem]} onClose={sheet.close} />
+      <SheetMenu items={[removalMenuItem]} onClose={sheet.close} />
     </BottomSheet>
   );
 };

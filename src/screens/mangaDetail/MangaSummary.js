@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Cover from '../../components/manga/Cover';
+import { READ_BADGE } from '../../constants/badges';
 import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { useCacheStore, usePendingWritesStore } from '../../hooks/useStores';
 import { selectReaderCount } from '../../stores/selectors';
-import { shadows, spacing } from '../../styles/theme';
+import { shadows, sizes, spacing } from '../../styles/theme';
 import { countCharacters, formatQuantity } from '../../utils/text';
 
 const MAX_HEADING_LENGTH = 48;
@@ -32,7 +33,7 @@ const MangaSummary = ({ manga, isRead }) => {
           {readerCount !== undefined && (
             <Badge icon="account-multiple" label={formatQuantity(readerCount, 'reader')} />
           )}
-          {isRead && <Badge icon="check" color="success" label="Read" />}
+          {isRead && <Badge {...READ_BADGE} />}
         </View>
       </View>
     </View>
@@ -48,7 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    minHeight: 24,
+    minHeight: sizes.badge,
     marginTop: spacing.sm,
   },
 });

@@ -3,7 +3,10 @@ import { useDeferredValue, useMemo } from 'react';
 import { useReadEntries } from '../../hooks/useReadEntries';
 import { useCacheStore } from '../../hooks/useStores';
 
-const foldText = (text) => deburr(text).toLowerCase();
+// Phone keyboards type curly quotes where catalogs have straight ones.
+const QUOTES = /['"‘’“”]/g;
+
+const foldText = (text) => deburr(text.normalize('NFKC')).toLowerCase().replace(QUOTES, '');
 
 /** Returns the read entries whose title or author has every word of `filterText`, by review state. */
 export const useFilteredReadList = (filterText) => {

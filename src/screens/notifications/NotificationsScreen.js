@@ -10,11 +10,11 @@ import NotificationRow from './NotificationRow';
 import { useNotifications } from './useNotifications';
 
 const NotificationsScreen = () => {
-  const { list, notifications, markVisibleAsRead } = useNotifications();
+  const { list, recordVisibleRows } = useNotifications();
 
   const renderItem = ({ item, index }) => (
     <>
-      {item.isNew !== notifications[index - 1]?.isNew && (
+      {item.isNew !== list.items[index - 1]?.isNew && (
         <SectionLabel label={item.isNew ? 'New' : 'Earlier'} style={styles.label} />
       )}
       <NotificationRow notification={item} />
@@ -26,9 +26,8 @@ const NotificationsScreen = () => {
       <StackHeader title="Notifications" />
       <PagedList
         list={list}
-        items={notifications}
         renderItem={renderItem}
-        onViewableItemsChanged={markVisibleAsRead}
+        onViewableItemsChanged={recordVisibleRows}
         skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState

@@ -1,48 +1,37 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, union } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { NOTIFICATION_LIST } from '../../constants/lists';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useServices } from '../../hooks/useServices';
-import { logUnexpectedError } from '../../services/api/ApiError';
 
-/** Loads the notifications, and marks them as read down to the last one that has been on screen. */
+const getUnreadIds = (items) => items.filter((item) => !item.read).map((item) => item.id);
+
+/** Returns the notification list, new items first, and marks the rows on screen as read. */
 export const useNotifications = () => {
-  const { api, account, listLoader } = useServices();
+  const { notifications } = useServices();
   const list = usePagedList(NOTIFICATION_LIST);
-  const [seenCount, setSeenCount] = useState(0);
-  // These stay under "New" until the user leaves the screen.
-  const [justReadIds, setJustReadIds] = useState([]);
+  // FlashList reports a change of visible indexes, but not a change of the items at those indexes.
+  const [visibleIndexes, setVisibleIndexes] = useState([]);
 
-  const notifications = useMemo(() => {
-    const flaggedItems = list.items.map((item) => ({
-      ...item,
-      isNew: !item.read || justReadIds.includes(item.id),
-    }));
+  // An item that was unread during this visit stays under "New" until the user leaves.
+  const [newIds, setNewIds] = useState([]);
+  const nextNewIds = union(newIds, getUnreadIds(list.items));
+  if (nextNewIds.length > newIds.length) {
+    setNewIds(nextNewIds);
+  }
+
+  const items = useMemo(() => {
+    const flaggedItems = list.items.map((item) => ({ ...item, isNew: newIds.includes(item.id) }));
     return orderBy(flaggedItems, ['isNew'], ['desc']);
-  }, [list.items, justReadIds]);
+  }, [list.items, newIds]);
 
   useEffect(() => {
-    const ids = notifications
-      .slice(0, seenCount)
-      .filter((notification) => !notification.read)
-      .map((notification) => notification.id);
+    const visibleItems = items.filter((item, index) => visibleIndexes.includes(index));
+    notifications.markAsRead(getUnreadIds(visibleItems));
+  }, [items, visibleIndexes, notifications]);
 
-    const markAsRead = async () => {
-      await api.PUT('/notifications/read', { body: { ids } });
-      setJustReadIds((previousIds) => [...previousIds, ...ids]);
-      listLoader.transformItems(NOTIFICATION_LIST.key, (items) =>
-        items.map((item) => (ids.includes(item.id) ? { ...item, read: true } : item)),
-      );
-      await account.loadMe();
-    };
+  const recordVisibleRows = ({ viewableItems }) =>
+    setVisibleIndexes(viewableItems.map(({ index }) => index));
 
-    if (ids.length > 0) {
-      markAsRead().catch(logUnexpectedError);
-    }
-  }, [notifications, seenCount, api, account, listLoader]);
-
-  const markVisibleAsRead = ({ viewableItems }) =>
-    setSeenCount((count) => Math.max(count, ...viewableItems.map(({ index }) => index + 1)));
-
-  return { list, notifications, markVisibleAsRead };
+  return { list: { ...list, items }, recordVisibleRows };
 };

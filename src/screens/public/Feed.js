@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useCallback } from 'react';
 import PagedList from '../../components/PagedList';
 import ReviewMenuSheet from '../../components/review/ReviewMenuSheet';
@@ -5,6 +6,7 @@ import CardListSkeleton from '../../components/states/CardListSkeleton';
 import EmptyState from '../../components/states/EmptyState';
 import { FEED_LIST, READ_FEED_LIST } from '../../constants/lists';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useRefocusListener } from '../../hooks/useRefocusListener';
 import { useReviews } from '../../hooks/useReviews';
 import { useSheet } from '../../hooks/useSheet';
 import { useTabReselect } from '../../hooks/useTabReselect';
@@ -27,6 +29,8 @@ const Feed = ({ isReadTitlesOnly }) => {
   const reviews = useReviews(list.items, { includesUnsent: true });
   const listRef = useTabReselect(list.loadFirstPage);
   const menuSheet = useSheet();
+  // Other screens change which titles are read.
+  useRefocusListener(isReadTitlesOnly ? list.revalidateList : noop);
 
   const renderItem = useCallback(
     ({ item }) => <FeedCard review={item} onOpenMenu={menuSheet.open} />,

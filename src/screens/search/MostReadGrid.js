@@ -5,12 +5,11 @@ import PagedList from '../../components/PagedList';
 import SectionLabel from '../../components/SectionLabel';
 import EmptyState from '../../components/states/EmptyState';
 import GridSkeleton from '../../components/states/GridSkeleton';
+import { READ_BADGE } from '../../constants/badges';
 import { MOST_READ_LIST } from '../../constants/lists';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useReadEntries } from '../../hooks/useReadEntries';
 import { spacing } from '../../styles/theme';
-
-const READ_BADGE = { label: 'Read', icon: 'check', color: 'success' };
 
 const MostReadGrid = ({ onSelect, onRequestTitle }) => {
   const list = usePagedList(MOST_READ_LIST);

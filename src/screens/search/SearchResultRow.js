@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import MangaRow from '../../components/manga/MangaRow';
+import { READ_BADGE } from '../../constants/badges';
 import { useReadEntry } from '../../hooks/useReadEntry';
 import { spacing } from '../../styles/theme';
 
@@ -9,11 +10,7 @@ const SearchResultRow = ({ manga, onSelect }) => {
   const isRead = useReadEntry(manga.id) !== null;
   return (
     <MangaRow manga={manga} onPress={() => onSelect(manga.id)} style={styles.row}>
-      {isRead ? (
-        <Badge icon="check" color="success" label="Read" />
-      ) : (
-        <Icon name="chevron-right" color="textMuted" />
-      )}
+      {isRead ? <Badge {...READ_BADGE} /> : <Icon name="chevron-right" color="textMuted" />}
     </MangaRow>
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Card from '../../components/Card';
 import MenuRow from '../../components/MenuRow';
-import ConfirmSheet from '../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../components/overlays/ConfirmationSheet';
 import { useServices } from '../../hooks/useServices';
 import { useSheet } from '../../hooks/useSheet';
 import VersionFooter from './VersionFooter';
@@ -44,7 +44,7 @@ const AboutSection = () => {
         />
       </Card>
       <VersionFooter />
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={deleteSheet}
         title="Delete your account?"
         message="Your list, reviews, likes, requests and drafts will be erased from our server and this phone. This can't be undone, even with a recovery code."

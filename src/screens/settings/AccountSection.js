@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 const AccountSection = () => {
   const { navigate } = useNavigation();
   const { listTransfer } = useServices();
-  const exportList = useAsyncAction(listTransfer.exportList, { showsErrorToast: true });
+  const exportListAction = useAsyncAction(listTransfer.exportList, { showsErrorToast: true });
 
   return (
     <Section label="Account">
@@ -27,19 +27,19 @@ const AccountSection = () => {
           onPress={() => navigate('ImportList')}
         />
         <MenuRow
-          hasChevron={!exportList.isRunning}
+          hasChevron={!exportListAction.isRunning}
           icon="tray-arrow-up"
           label="Export my list"
-          aria-busy={exportList.isRunning}
-          onPress={exportList.run}
+          aria-busy={exportListAction.isRunning}
+          onPress={exportListAction.run}
         >
-          {exportList.isRunning && <Spinner />}
+          {exportListAction.isRunning && <Spinner />}
         </MenuRow>
         <MenuRow
           hasChevron
           icon="account-cancel-outline"
           label="Blocked readers"
-          onPress={() => navigate('BlockedReaders')}
+          onPress={() => navigate('BlockList')}
         />
       </Card>
     </Section>

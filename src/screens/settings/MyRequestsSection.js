@@ -11,7 +11,7 @@ import TitleRequestRow from '../titleRequests/TitleRequestRow';
 const MAX_ROW_COUNT = 5;
 const EMPTY_MESSAGE =
   "No requests yet. If a search doesn't find your manga, you can ask us to add it.";
-const OFFLINE_MESSAGE = "Your requests appear here when you're online.";
+const NOT_LOADED_MESSAGE = "Your requests appear here when you're online.";
 
 const MyRequestsSection = ({ list }) => {
   const navigation = useNavigation();
@@ -30,7 +30,7 @@ const MyRequestsSection = ({ list }) => {
       return (
         <Card>
           <AppText variant="bodySmall" color="textMuted">
-            {hasLoaded ? EMPTY_MESSAGE : OFFLINE_MESSAGE}
+            {hasLoaded ? EMPTY_MESSAGE : NOT_LOADED_MESSAGE}
           </AppText>
         </Card>
       );

@@ -18,12 +18,12 @@ const NicknameCard = ({ savedNickname }) => {
     defaultValues: { nickname: savedNickname },
   });
 
-  const saveNickname = useAsyncAction(async ({ nickname }) => {
+  const saveNicknameAction = useAsyncAction(async ({ nickname }) => {
     await account.updateMe({ nickname });
     Keyboard.dismiss();
     showToast({ message: 'Nickname saved' });
   });
-  const submitForm = handleSubmit(saveNickname.run);
+  const submitForm = handleSubmit(saveNicknameAction.run);
 
   return (
     <Card style={styles.card}>
@@ -38,9 +38,9 @@ const NicknameCard = ({ savedNickname }) => {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       >
-        <Button label="Save" isBusy={saveNickname.isRunning} onPress={submitForm} />
+        <Button label="Save" isBusy={saveNicknameAction.isRunning} onPress={submitForm} />
       </FormField>
-      {saveNickname.errorMessage && <Notice message={saveNickname.errorMessage} />}
+      {saveNicknameAction.errorMessage && <Notice message={saveNicknameAction.errorMessage} />}
       <AppText variant="caption" color="textMuted" style={styles.hint}>
         Leave it empty to post as {PLACEHOLDER_NAME}.
       </AppText>

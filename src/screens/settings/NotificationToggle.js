@@ -13,7 +13,7 @@ const NotificationToggle = ({ notifyLikes }) => {
   const hasPushPermission = useAccountStore((state) => state.hasPushPermission);
   const [requestedValue, setRequestedValue] = useState(false);
 
-  const saveSetting = useAsyncAction(
+  const saveSettingAction = useAsyncAction(
     async (value) => {
       haptics.playLightImpact();
       setRequestedValue(value);
@@ -26,7 +26,7 @@ const NotificationToggle = ({ notifyLikes }) => {
   );
 
   const savedValue = notifyLikes && hasPushPermission === true;
-  const isOn = saveSetting.isRunning ? requestedValue : savedValue;
+  const isOn = saveSettingAction.isRunning ? requestedValue : savedValue;
 
   return (
     <>
@@ -35,7 +35,7 @@ const NotificationToggle = ({ notifyLikes }) => {
         aria-checked={isOn}
         icon={isOn ? 'bell-outline' : 'bell-off-outline'}
         label="Tell me about likes"
-        onPress={() => saveSetting.run(!isOn)}
+        onPress={() => saveSettingAction.run(!isOn)}
       >
         <SwitchIndicator isOn={isOn} />
       </MenuRow>

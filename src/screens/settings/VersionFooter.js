@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';

@@ -8,21 +8,22 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import StackHeader from '../../components/layout/StackHeader';
 import Notice from '../../components/Notice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServices } from '../../hooks/useServices';
 import { LIMITS } from '../../services/api/generated/limits';
 
-const TitleRequestScreen = ({ navigation, route }) => {
-  const { api, showToast } = useServices();
+const TitleRequestScreen = ({ route }) => {
+  const { catalog, showToast } = useServices();
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues: { title: route.params.title, author: '', note: '' },
   });
 
-  const submitRequest = useAsyncAction(async (fields) => {
-    await api.POST('/title-requests', { body: fields });
+  const submitRequestAction = useAsyncAction(async (fields) => {
+    await catalog.requestTitle(fields);
     showToast({ message: 'Request sent' });
-    navigation.goBack();
   });
+  useGoBackWhen(submitRequestAction.hasSucceeded);
 
   return (
     <Screen>
@@ -54,16 +55,16 @@ const TitleRequestScreen = ({ navigation, route }) => {
           placeholder="Other titles it goes by, the publisher…"
           multiline
         />
-        {submitRequest.errorMessage && <Notice message={submitRequest.errorMessage} />}
+        {submitRequestAction.errorMessage && <Notice message={submitRequestAction.errorMessage} />}
         <Button
           isLarge
           variant="primary"
           label="Submit"
-          isBusy={submitRequest.isRunning}
-          onPress={handleSubmit(submitRequest.run)}
+          isBusy={submitRequestAction.isRunning}
+          onPress={handleSubmit(submitRequestAction.run)}
         />
       </ScrollContent>
-      <DiscardChangesSheet hasChanges={formState.isDirty && !submitRequest.isRunning} />
+      <DiscardChangesSheet hasChanges={formState.isDirty && !submitRequestAction.hasSucceeded} />
     </Screen>
   );
 };

@@ -9,7 +9,7 @@ import {
 import { logUnexpectedError } from '../api/ApiError';
 
 /** Loads the lists defined in constants/lists.js. A failure is recorded in the list's status. */
-export const createListLoader = ({ api, cacheStore, cacheWriter }) => {
+export const createListLoader = ({ api, cacheStore, cacheWriter, reviewLoader }) => {
   const latestRequestsByKey = new Map();
 
   const setStatus = (key, status) =>
@@ -29,8 +29,11 @@ export const createListLoader = ({ api, cacheStore, cacheWriter }) => {
     setStatus(key, cursor ? 'loadingMore' : 'loading');
     try {
       await cacheWriter.fetchAndMerge(
-        () => api.GET(path, request),
-        (cache, { data }) => (isLatest() ? mergePage(cache, data) : cache),
+        async () => {
+          const { data: page } = await api.GET(path, request);
+          return isLatest() ? page : null;
+        },
+        (cache, page) => (page ? mergePage(cache, page) : cache),
       );
     } catch (error) {
       logUnexpectedError(error);
@@ -50,13 +53,15 @@ export const createListLoader = ({ api, cacheStore, cacheWriter }) => {
     }
   };
 
-  /** Reloads without discarding pages that the user has scrolled through. */
-  const revalidateList = async (definition) => {
-    const { pageCount, status } = getList(cacheStore.getState(), definition.key);
+  /** Reloads without moving rows that the user has scrolled to. */
+  const revalidateList = async (definition, { isScrolled = false } = {}) => {
+    const { items, pageCount, status } = getList(cacheStore.getState(), definition.key);
     if (status === 'loadMoreFailed') {
       await loadNextPage(definition);
-    } else if (status === 'failed' || pageCount <= 1) {
+    } else if (status === 'failed' || pageCount === 0 || !isScrolled) {
       await loadFirstPage(definition);
+    } else if (definition.itemType === 'review') {
+      await reviewLoader.reloadReviews(items.map((reference) => reference.id));
     }
   };
 

@@ -6,11 +6,12 @@ import { sendWrite } from './sendWrite';
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 const MAX_SERVER_ERROR_COUNT = 5;
 
-const isRefusal = ({ status }) =>
+const isPermanentError = ({ status }) =>
   status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 
 // These failures say nothing about the write, so even an awaited write stays queued.
-const isDeferral = ({ code }) => ['no_connection', 'unauthorized', 'cancelled'].includes(code);
+const isTransportOrAuthError = ({ code }) =>
+  ['no_connection', 'unauthorized', 'cancelled'].includes(code);
 
 /**
  * Sends the persisted writes one at a time, in order.
@@ -23,7 +24,7 @@ export const createWriteQueue = (dependencies) => {
   let isRunning = false;
   let isFlushing = false;
   let failureCount = 0;
-  let retryTimer;
+  let retryTimer = null;
 
   const getWrites = () => pendingWritesStore.getState().writes;
   const setWrites = (writes) => pendingWritesStore.setState({ writes });
@@ -57,7 +58,7 @@ export const createWriteQueue = (dependencies) => {
     } catch (error) {
       const isLastAttempt =
         error.status === 500 && countServerError(write) >= MAX_SERVER_ERROR_COUNT;
-      if (!isRefusal(error) && !isLastAttempt) {
+      if (!isPermanentError(error) && !isLastAttempt) {
         throw error;
       }
       rejectWrite(write, error);
@@ -80,6 +81,7 @@ export const createWriteQueue = (dependencies) => {
       return;
     }
     clearTimeout(retryTimer);
+    retryTimer = null;
     isFlushing = true;
     try {
       while (isRunning && getWrites().length > 0) {
@@ -88,7 +90,7 @@ export const createWriteQueue = (dependencies) => {
       }
     } catch (error) {
       logUnexpectedError(error);
-      if (!isDeferral(error)) {
+      if (!isTransportOrAuthError(error)) {
         rejectAwaitedWrites(error);
       }
       failureCount += 1;
@@ -107,13 +109,17 @@ export const createWriteQueue = (dependencies) => {
     const write = { ...fields, id: createLocalId(), createdAt, serverErrorCount: 0 };
     const isReplaced = (queued) => write.type === 'setLike' && queued.reviewId === write.reviewId;
     setWrites([...getWrites().filter((queued) => !isReplaced(queued)), write]);
-    flushWrites();
+    // A new write must not shorten the backoff of the one ahead of it.
+    if (retryTimer === null || getWrites().length === 1) {
+      flushWrites();
+    }
     return write;
   };
 
   /**
-   * Appends a write that the user waits for. While online it gets one attempt: a failure rejects
-   * it, so that text which the user then abandons is never published later.
+   * Appends a write that the user waits for. It is rejected if it, or a write ahead of it, times
+   * out or gets an error other than 401, so that text which the user then abandons is never
+   * published later. With no connection it stays queued.
    * @returns {Promise<'confirmed' | 'queued' | 'rejected'>}
    */
   const enqueueAwaitedWrite = async (fields) => {
@@ -121,6 +127,7 @@ export const createWriteQueue = (dependencies) => {
     if (!canSendWrites()) {
       return 'queued';
     }
+    flushWrites();
     return new Promise((resolve) => resolversByWriteId.set(write.id, resolve));
   };
 

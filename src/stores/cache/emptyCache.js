@@ -1,4 +1,4 @@
-/** The cache holds only what the server confirmed, with each record stored once. */
+/** Every record in the cache came from the server. Pending writes are never merged into it. */
 export const EMPTY_CACHE = {
   me: null,
   mangaById: {},

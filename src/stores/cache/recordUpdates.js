@@ -1,7 +1,7 @@
 // Pure functions from one cache state to the next. Each is idempotent, and keeps the identity of
 // unchanged records so that their subscribers do not render or persist again.
 import { isEqual, keyBy, omit, partition, pick } from 'es-toolkit';
-import { PLACEHOLDER_NAME } from '../../utils/text';
+import { getDisplayName } from '../../utils/text';
 
 const MANGA_FIELDS = ['id', 'title', 'author', 'coverUrl', 'readerCount'];
 
@@ -100,7 +100,7 @@ export const mergeMangaDetail = (cache, mangaDetail) =>
  * @param {import('../../services/api/generated/types').Me} me
  */
 export const mergeMe = (cache, me) => {
-  const authorNickname = me.nickname || PLACEHOLDER_NAME;
+  const authorNickname = getDisplayName(me.nickname);
   const renamedEntries = Object.values(cache.readEntriesByMangaId)
     .filter(({ review }) => review && review.authorNickname !== authorNickname)
     .map((entry) => ({ ...entry, review: { ...entry.review, authorNickname } }));

@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Screen from '../../../components/layout/Screen';
 import StackHeader from '../../../components/layout/StackHeader';
-import ConfirmSheet from '../../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../../components/overlays/ConfirmationSheet';
 import MangaPlaceholder from '../../../components/states/MangaPlaceholder';
 import { useRequest } from '../../../hooks/useRequest';
 import { useServices } from '../../../hooks/useServices';
@@ -11,10 +11,11 @@ import { useSheet } from '../../../hooks/useSheet';
 import { formatQuantity } from '../../../utils/text';
 import MangaForm from './MangaForm';
 
-const EditMangaScreen = ({ navigation, route }) => {
+const EditMangaScreen = ({ route }) => {
   const { mangaId } = route.params;
   const { catalog, showToast } = useServices();
   const deleteSheet = useSheet();
+  const [isDeleted, setIsDeleted] = useState(false);
   const mangaRequest = useRequest(
     useCallback(() => catalog.fetchManga(mangaId), [catalog, mangaId]),
   );
@@ -37,7 +38,7 @@ const EditMangaScreen = ({ navigation, route }) => {
   const deleteManga = async () => {
     await catalog.deleteManga(mangaId);
     showToast({ message: 'Title deleted' });
-    navigation.goBack();
+    setIsDeleted(true);
   };
 
   return (
@@ -45,7 +46,7 @@ const EditMangaScreen = ({ navigation, route }) => {
       title="Edit title"
       submitLabel="Save"
       initialManga={manga}
-      warnsOnLeave={!deleteSheet.isOpen}
+      isDeleted={isDeleted}
       onSubmit={saveManga}
     >
       {manga.readerCount > 0 ? (
@@ -61,7 +62,7 @@ const EditMangaScreen = ({ navigation, route }) => {
           onPress={deleteSheet.open}
         />
       )}
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={deleteSheet}
         title="Delete this title?"
         message={`“${manga.title}” will be removed from the catalog.`}

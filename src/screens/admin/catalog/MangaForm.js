@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
@@ -9,6 +8,7 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import StackHeader from '../../../components/layout/StackHeader';
 import Notice from '../../../components/Notice';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useGoBackWhen } from '../../../hooks/useGoBackWhen';
 import { LIMITS } from '../../../services/api/generated/limits';
 import { spacing } from '../../../styles/theme';
 import CoverPreview from './CoverPreview';
@@ -19,25 +19,16 @@ import {
   findKeywordsError,
 } from './mangaFormValues';
 
-/** Goes back after `onSubmit(fields)` resolves. `children` follow the fields. */
-const MangaForm = ({
-  title,
-  submitLabel,
-  initialManga,
-  warnsOnLeave = true,
-  onSubmit,
-  children,
-}) => {
-  const navigation = useNavigation();
+/** Goes back after `onSubmit(fields)` resolves, or when `isDeleted`. `children` follow the fields. */
+const MangaForm = ({ title, submitLabel, initialManga, isDeleted = false, onSubmit, children }) => {
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues: convertToFormValues(initialManga),
   });
 
-  const submitForm = useAsyncAction(async (values) => {
-    await onSubmit(convertToMangaFields(values));
-    navigation.goBack();
-  });
+  const submitFormAction = useAsyncAction((values) => onSubmit(convertToMangaFields(values)));
+  const isFinished = submitFormAction.hasSucceeded || isDeleted;
+  useGoBackWhen(isFinished);
 
   return (
     <Screen>
@@ -45,11 +36,13 @@ const MangaForm = ({
         <Button
           variant="primary"
           label={submitLabel}
-          isBusy={submitForm.isRunning}
-          onPress={handleSubmit(submitForm.run)}
+          isBusy={submitFormAction.isRunning}
+          onPress={handleSubmit(submitFormAction.run)}
         />
       </StackHeader>
-      {submitForm.errorMessage && <Notice message={submitForm.errorMessage} style={styles.error} />}
+      {submitFormAction.errorMessage && (
+        <Notice message={submitFormAction.errorMessage} style={styles.error} />
+      )}
       <ScrollContent>
         <CoverPreview control={control} />
         <FormField
@@ -89,9 +82,7 @@ const MangaForm = ({
         />
         {children}
       </ScrollContent>
-      <DiscardChangesSheet
-        hasChanges={formState.isDirty && warnsOnLeave && !submitForm.isRunning}
-      />
+      <DiscardChangesSheet hasChanges={formState.isDirty && !isFinished} />
     </Screen>
   );
 };

@@ -9,7 +9,7 @@ import Byline from '../../../components/review/Byline';
 import MaskPanel from '../../../components/review/MaskPanel';
 import ReviewMenuButton from '../../../components/review/ReviewMenuButton';
 import ReviewText from '../../../components/review/ReviewText';
-import { REPORT_REASONS } from '../../../constants/reportReasons';
+import { LABELS_BY_REPORT_REASON } from '../../../constants/reportReasons';
 import { getReviewManga } from '../../../stores/cache/recordUpdates';
 import { spacing } from '../../../styles/theme';
 
@@ -30,7 +30,7 @@ const ModerationCard = ({ review, onDelete, onBan, onDismiss, onOpenMenu }) => {
               key={reason}
               icon="flag"
               color="danger"
-              label={`${REPORT_REASONS[reason].label} × ${count}`}
+              label={`${LABELS_BY_REPORT_REASON[reason].label} × ${count}`}
             />
           ))}
           {author.banned && <Badge icon="cancel" color="warning" label="Banned" />}

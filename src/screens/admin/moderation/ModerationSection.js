@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import SearchField from '../../../components/form/SearchField';
-import ConfirmSheet from '../../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../../components/overlays/ConfirmationSheet';
 import PagedList from '../../../components/PagedList';
 import SectionLabel from '../../../components/SectionLabel';
 import CardListSkeleton from '../../../components/states/CardListSkeleton';
@@ -26,10 +26,11 @@ const ModerationSection = ({ onChange }) => {
   const menuSheet = useSheet();
   const actionSheet = useSheet();
 
-  const dismissReports = useAsyncAction(
+  const dismissReportsAction = useAsyncAction(
     async (review) => {
       await moderation.dismissReports(review.id);
       showToast({ message: 'Reports dismissed' });
+      list.reloadUnreported();
       onChange();
     },
     { showsErrorToast: true },
@@ -45,7 +46,7 @@ const ModerationSection = ({ onChange }) => {
           review={review}
           onDelete={() => actionSheet.open(getActions(review).deleteReview)}
           onBan={() => actionSheet.open(getActions(review).banUser)}
-          onDismiss={() => dismissReports.run(review)}
+          onDismiss={() => dismissReportsAction.run(review)}
           onOpenMenu={menuSheet.open}
         />
       </>
@@ -69,7 +70,7 @@ const ModerationSection = ({ onChange }) => {
         }
       />
       <ModerationMenuSheet sheet={menuSheet} getActions={getActions} />
-      <ConfirmSheet sheet={actionSheet} {...actionSheet.subject} />
+      <ConfirmationSheet sheet={actionSheet} {...actionSheet.subject} />
     </>
   );
 };

@@ -15,13 +15,14 @@ const useReviewList = (searchText, isReported) => {
 export const useModerationList = (searchText) => {
   const reportedList = useReviewList(searchText, true);
   const unreportedList = useReviewList(searchText, false);
-  const loadFirstPage = () =>
-    Promise.all([reportedList.loadFirstPage(), unreportedList.loadFirstPage()]);
+  const reloadUnreported = unreportedList.loadFirstPage;
+  const loadFirstPage = () => Promise.all([reportedList.loadFirstPage(), reloadUnreported()]);
 
   const hasAllReported = reportedList.pageCount > 0 && !reportedList.nextCursor;
   if (!hasAllReported) {
-    return { ...reportedList, loadFirstPage };
+    return { ...reportedList, loadFirstPage, reloadUnreported };
   }
   const items = uniqBy([...reportedList.items, ...unreportedList.items], (review) => review.id);
-  return { ...unreportedList, items, loadFirstPage };
+  const status = reportedList.status === 'failed' ? 'failed' : unreportedList.status;
+  return { ...unreportedList, items, status, loadFirstPage, reloadUnreported };
 };

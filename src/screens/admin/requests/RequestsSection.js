@@ -1,4 +1,4 @@
-import ConfirmSheet from '../../../components/overlays/ConfirmSheet';
+import ConfirmationSheet from '../../../components/overlays/ConfirmationSheet';
 import PagedList from '../../../components/PagedList';
 import CardListSkeleton from '../../../components/states/CardListSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
@@ -15,7 +15,7 @@ const RequestsSection = ({ onChange }) => {
   const list = usePagedList(PENDING_REQUEST_LIST);
   const rejectSheet = useSheet();
 
-  const linkManga = useAsyncAction(
+  const linkMangaAction = useAsyncAction(
     async (request, manga) => {
       await catalog.approveRequest(request.id, { mangaId: manga.id });
       showToast({ message: `Linked to ${manga.title}` });
@@ -35,7 +35,7 @@ const RequestsSection = ({ onChange }) => {
       <PagedList
         list={list}
         renderItem={({ item }) => (
-          <RequestCard request={item} onLink={linkManga.run} onReject={rejectSheet.open} />
+          <RequestCard request={item} onLink={linkMangaAction.run} onReject={rejectSheet.open} />
         )}
         skeleton={<CardListSkeleton />}
         emptyState={
@@ -46,7 +46,7 @@ const RequestsSection = ({ onChange }) => {
           />
         }
       />
-      <ConfirmSheet
+      <ConfirmationSheet
         sheet={rejectSheet}
         title="Reject this request?"
         message={`“${rejectSheet.subject?.title}” will show as rejected to the reader who asked for it.`}

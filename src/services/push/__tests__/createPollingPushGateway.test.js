@@ -2,7 +2,7 @@ import { delay, noop } from 'es-toolkit';
 import { createNetwork } from '../../../../test/createNetwork';
 import { MEMORY_API_URL } from '../../../../test/server/createMemoryServer.mjs';
 import { createMemoryAppState, createMemoryStorage } from '../../../../test/standIns';
-import { advanceTime, flushPromises } from '../../../../test/timers';
+import { advanceTime, flushPromises, recordRequestSeconds } from '../../../../test/timers';
 import { createApiClient } from '../../api/createApiClient';
 import { createPollingPushGateway } from '../createPollingPushGateway';
 
@@ -123,9 +123,9 @@ describe('the long poll', () => {
     network.injectStatus(POLL_ROUTE, 503, { count: Infinity });
 
     gateway.onNotification(listener);
-    await advanceTime(31_000);
+    const requestSeconds = await recordRequestSeconds(network, POLL_ROUTE, 31);
 
-    expect(network.countRequests(POLL_ROUTE)).toBe(6);
+    expect(requestSeconds).toEqual([0, 1, 3, 7, 15, 31]);
   });
 
   it('runs once a second when the server answers without waiting', async () => {

@@ -1,7 +1,7 @@
 import { createPhone } from '../../../../test/createPhone';
 import { launchServices } from '../../../../test/launchServices';
 import { createMemoryServer } from '../../../../test/server/createMemoryServer.mjs';
-import { advanceTime, flushPromises } from '../../../../test/timers';
+import { advanceTime, flushPromises, recordRequestSeconds } from '../../../../test/timers';
 import { selectReaderCount } from '../../../stores/selectors';
 
 let server, user, manga, review, phone, services;
@@ -92,9 +92,20 @@ describe('a failed write', () => {
     phone.network.injectStatus('PUT /likes', 503, { count: Infinity });
 
     services.reading.toggleLike(review.id);
-    await advanceTime(31_000);
+    const requestSeconds = await recordRequestSeconds(phone.network, 'PUT /likes', 31);
 
-    expect(phone.network.countRequests('PUT /likes')).toBe(6);
+    expect(requestSeconds).toEqual([0, 1, 3, 7, 15, 31]);
+  });
+
+  it('keeps its backoff when more writes are queued', async () => {
+    phone.network.injectStatus('PUT /read-entries', 500, { count: Infinity });
+    services.reading.markAsRead(manga.id);
+    await flushPromises();
+
+    services.reading.toggleLike(review.id);
+    await flushPromises();
+
+    expect(phone.network.countRequests('PUT /read-entries')).toBe(1);
   });
 
   it('waits for Retry-After', async () => {

@@ -13,11 +13,11 @@ import { usePagedList } from '../hooks/usePagedList';
 import { useServices } from '../hooks/useServices';
 import { spacing } from '../styles/theme';
 
-const BlockedReadersScreen = () => {
+const BlockListScreen = () => {
   const { safety, showToast } = useServices();
   const list = usePagedList(BLOCK_LIST, { clearsOnUnmount: true });
 
-  const removeBlock = useAsyncAction(
+  const removeBlockAction = useAsyncAction(
     async (block) => {
       await safety.removeBlock(block.id);
       showToast({ message: `Unblocked ${block.nickname}` });
@@ -32,7 +32,7 @@ const BlockedReadersScreen = () => {
           variant="text"
           label="Unblock"
           aria-label={`Unblock ${block.nickname}`}
-          onPress={() => removeBlock.run(block)}
+          onPress={() => removeBlockAction.run(block)}
         />
       </Byline>
     </Card>
@@ -61,4 +61,4 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm },
 });
 
-export default BlockedReadersScreen;
+export default BlockListScreen;

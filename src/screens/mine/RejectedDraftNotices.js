@@ -4,13 +4,13 @@ import Notice from '../../components/Notice';
 import { useDraftsStore } from '../../hooks/useStores';
 import { spacing } from '../../styles/theme';
 
-const selectRefusedDrafts = (state) =>
+const selectRejectedDrafts = (state) =>
   Object.values(state.draftsByMangaId).filter((draft) => draft.errorCode);
 
 /** Links to each review that could not be sent, since its manga may not be in the list. */
-const RefusedDraftNotices = () => {
+const RejectedDraftNotices = () => {
   const navigation = useNavigation();
-  const drafts = useDraftsStore(selectRefusedDrafts);
+  const drafts = useDraftsStore(selectRejectedDrafts);
 
   return drafts.map(({ manga }) => (
     <Notice
@@ -31,4 +31,4 @@ const styles = StyleSheet.create({
   notice: { marginBottom: spacing.md },
 });
 
-export default RefusedDraftNotices;
+export default RejectedDraftNotices;

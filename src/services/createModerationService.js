@@ -1,5 +1,5 @@
-import { REPORTED_REVIEWS_KEY, UNREPORTED_REVIEWS_KEY } from '../../constants/lists';
-import { PLACEHOLDER_NAME } from '../../utils/text';
+import { REPORTED_REVIEWS_KEY, UNREPORTED_REVIEWS_KEY } from '../constants/lists';
+import { getDisplayName } from '../utils/text';
 
 /** The operator's moderation actions. Each updates the loaded lists, which keeps their position. */
 export const createModerationService = ({ api, listLoader, reviewLoader }) => {
@@ -14,12 +14,14 @@ export const createModerationService = ({ api, listLoader, reviewLoader }) => {
   const updateAuthor = (userId, changes) => {
     const applyChanges = (review) => {
       const author = { ...review.author, ...changes };
-      return { ...review, author, authorNickname: author.nickname || PLACEHOLDER_NAME };
+      return { ...review, author, authorNickname: getDisplayName(author.nickname) };
     };
     transformReviews((reviews) =>
       reviews.map((review) => (review.author.id === userId ? applyChanges(review) : review)),
     );
   };
+
+  const fetchSummary = () => api.GET('/admin/summary');
 
   const deleteReview = async (reviewId) => {
     await sendAction('delete', '/admin/reviews/{id}', reviewId);
@@ -46,5 +48,5 @@ export const createModerationService = ({ api, listLoader, reviewLoader }) => {
     transformReviews((reviews) => reviews.filter((review) => review.author.id !== userId));
   };
 
-  return { deleteReview, dismissReports, setUserBanned, clearNickname, deleteUser };
+  return { fetchSummary, deleteReview, dismissReports, setUserBanned, clearNickname, deleteUser };
 };

@@ -1,0 +1,1 @@
+export const READ_BADGE = { label: 'Read', icon: 'check', color: 'success' };

@@ -1,0 +1,3 @@
+import { useIsTextEnlarged } from './useIsTextEnlarged';
+
+export const useGridColumnCount = () => (useIsTextEnlarged() ? 2 : 3);

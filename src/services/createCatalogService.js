@@ -1,0 +1,45 @@
+import { PENDING_REQUEST_LIST } from '../constants/lists';
+import { mergeManga } from '../stores/cache/recordUpdates';
+
+const buildRequestOptions = (id, body) => ({ params: { path: { id } }, body });
+
+/** Changes to the catalog: a reader's title request, and the operator's actions. */
+export const createCatalogService = ({ api, cacheWriter, listLoader }) => {
+  const requestTitle = (fields) => api.POST('/title-requests', { body: fields });
+
+  const fetchManga = (mangaId) => api.GET('/admin/manga/{id}', buildRequestOptions(mangaId));
+
+  /** @param {import('./api/generated/types').MangaFields} fields */
+  const createManga = (fields) => api.POST('/admin/manga', { body: fields });
+
+  const updateManga = async (mangaId, fields) => {
+    const { data: manga } = await api.PUT(
+      '/admin/manga/{id}',
+      buildRequestOptions(mangaId, fields),
+    );
+    cacheWriter.applyConfirmedUpdate((cache) => mergeManga(cache, [manga]));
+  };
+
+  const deleteManga = (mangaId) => api.DELETE('/admin/manga/{id}', buildRequestOptions(mangaId));
+
+  /** `body` holds the fields of a new manga, or `{ mangaId }` to link an existing one. */
+  const approveRequest = async (requestId, body) => {
+    await api.POST('/admin/title-requests/{id}/approve', buildRequestOptions(requestId, body));
+    listLoader.removeItem(PENDING_REQUEST_LIST.key, requestId);
+  };
+
+  const rejectRequest = async (requestId) => {
+    await api.POST('/admin/title-requests/{id}/reject', buildRequestOptions(requestId));
+    listLoader.removeItem(PENDING_REQUEST_LIST.key, requestId);
+  };
+
+  return {
+    requestTitle,
+    fetchManga,
+    createManga,
+    updateManga,
+    deleteManga,
+    approveRequest,
+    rejectRequest,
+  };
+};
