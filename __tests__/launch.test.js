@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createPhone } from '../test/createPhone';
-import { fillField, pressButton, setConnected } from '../test/gestures';
+import { confirmAction, fillField, pressButton, setConnected } from '../test/gestures';
 import { launchServices } from '../test/launchServices';
 import { renderApp } from '../test/renderApp';
 import { createMemoryServer } from '../test/server/createMemoryServer.mjs';
@@ -56,14 +56,14 @@ describe('with a token that the server rejects', () => {
   it('returns to the account with its recovery code', async () => {
     await fillField('Recovery code', 'OWN-CODE');
     await pressButton('Restore my account');
-    await pressButton('Restore');
+    await confirmAction('Restore');
 
     expect(screen.getByText('My own review.')).toBeOnTheScreen();
   });
 
   it("masks the old account's review after Start fresh", async () => {
     await pressButton('Start fresh');
-    await pressButton('Start a new account');
+    await confirmAction('Start a new account');
 
     expect(screen.getByText('Hidden to avoid spoilers')).toBeOnTheScreen();
     expect(phone.storage.getAllText()).not.toContain('My own review.');

@@ -1,6 +1,7 @@
 // Each gesture resolves once the app has rendered every response that is not held.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TAB_ROLE } from '../src/constants/accessibility';
+import { PRESS_BLOCK_MS } from '../src/hooks/useIsPressBlocked';
 import { getScrollView } from './queries';
 import { advanceTime, flushPromises } from './timers';
 
@@ -27,6 +28,12 @@ export const pressElement = (element) => flushAppUpdates(() => fireEvent.press(e
 
 export const pressButton = (name, scope = screen) =>
   pressElement(scope.getByRole('button', { name }));
+
+/** Waits until a confirmation accepts presses, and presses its button. */
+export const confirmAction = async (name) => {
+  await advanceAppTime(PRESS_BLOCK_MS);
+  await pressButton(name);
+};
 
 export const pressLink = (name) => pressElement(screen.getAllByRole('link', { name })[0]);
 
@@ -79,5 +86,5 @@ export const sendReview = async (text) => {
 export const removeFromList = async () => {
   await pressButton('Manga options');
   await pressButton('Remove from my list');
-  await pressButton('Remove from my list');
+  await confirmAction('Remove from my list');
 };

@@ -91,3 +91,16 @@ test('a signed-out phone can start fresh', async ({ backend, openApp }) => {
   await app.selectTab('Mine');
   await expect(app.getText("Add a manga you've read")).toBeVisible();
 });
+
+test('replacing a code needs a confirmation', async ({ backend, openApp }) => {
+  const app = await openApp(await backend.createUser());
+  await openSettingsItem(app, 'Move to a new phone');
+  await app.pressButton('Make a code');
+  await app.getButton('Copy code').waitFor();
+  await app.page.reload();
+  await openSettingsItem(app, 'Move to a new phone');
+
+  await app.pressButton('Make a new code');
+
+  await expect(app.getSheet()).toContainText('Replace your code?');
+});

@@ -89,3 +89,18 @@ test('the export reaches the share sheet as a CSV that a spreadsheet can open', 
   const csv = await readFile(await (await downloadEvent).path(), 'utf8');
   expect(csv).toMatch(/^\uFEFFtitle,author,review,.*\r\n蟲師,漆原友紀,"'=1\+1",/);
 });
+
+test('the preview does not offer a title that is already in the list', async ({
+  backend,
+  openApp,
+}) => {
+  const user = await backend.createUser();
+  await backend.createReadEntry({ user });
+  await backend.createManga({ title: 'Planetes' });
+  const app = await openApp(user);
+  await openSettingsItem(app, 'Import a list');
+
+  await app.chooseFile('list.csv', 'title\nVinland Saga\nPlanetes');
+
+  await expect(app.getButton('Add 1 title')).toBeVisible();
+});

@@ -69,6 +69,7 @@ test.describe('an operator', () => {
 
   test('links a request to a similar title', async ({ openApp }) => {
     await app.pressButton('Link to Delicious in Dungeon');
+    await app.pressButton('Link request');
     await app.getText('No requests waiting.').waitFor();
 
     const requesterApp = await openApp(requester);

@@ -24,6 +24,7 @@ const Button = ({
   isDestructive = false,
   isDisabled = false,
   isBusy = false,
+  ignoresPresses = false,
   style,
   ...touchableProps
 }) => {
@@ -32,7 +33,7 @@ const Button = ({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || ignoresPresses}
       style={[styles.button, variant !== 'text' && styles.filled, isLarge && styles.large, style]}
       {...touchableProps}
     >

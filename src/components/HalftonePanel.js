@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import halftoneImage from '../assets/images/mask-halftone.png';
-import { colors, radii, spacing } from '../styles/theme';
+import { colors, radii, sizes, spacing } from '../styles/theme';
 
 const HalftonePanel = ({ style, children }) => (
   <View style={[styles.panel, style]}>
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    minHeight: 68,
+    minHeight: sizes.mask,
     padding: spacing.md,
     borderRadius: radii.notice,
     backgroundColor: colors.inputBackground,

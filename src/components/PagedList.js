@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGridColumnCount } from '../hooks/useGridColumnCount';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useIsOnline } from '../hooks/useStores';
 import { spacing } from '../styles/theme';
 import { useBottomPadding } from './layout/useBottomPadding';
+import ListCell, { ItemCountContext } from './ListCell';
 import LoadError from './states/LoadError';
 import RetryNotice from './states/RetryNotice';
 import Spinner from './states/Spinner';
@@ -36,6 +38,11 @@ const PagedList = ({
   const hasItems = items.length > 0;
   const fullWidthStyle = isGrid && styles.gridFullWidth;
 
+  const itemCountRef = useRef(items.length);
+  useLayoutEffect(() => {
+    itemCountRef.current = items.length;
+  }, [items.length]);
+
   const handleScroll = ({ nativeEvent: { contentOffset } }) => {
     list.recordScrollOffset?.(contentOffset.y);
     onScrollOffsetChange?.(contentOffset.y);
@@ -51,39 +58,42 @@ const PagedList = ({
   };
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getItemId}
-      numColumns={isGrid ? gridColumnCount : 1}
-      refreshControl={refreshControl}
-      onEndReached={list.status === 'loaded' ? list.loadNextPage : undefined}
-      onScroll={handleScroll}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[isGrid ? styles.gridContent : styles.content, bottomPadding]}
-      ListHeaderComponent={
-        <View style={fullWidthStyle}>
-          {header}
-          {/* Offline, the banner already explains a failed refresh. */}
-          {hasItems && isOnline && list.status === 'failed' && (
-            <RetryNotice onRetry={list.loadFirstPage} />
-          )}
-        </View>
-      }
-      ListEmptyComponent={<View style={fullWidthStyle}>{renderPlaceholder()}</View>}
-      ListFooterComponent={
-        <View style={fullWidthStyle}>
-          {list.status === 'loadingMore' && <Spinner />}
-          {list.status === 'loadMoreFailed' && (
-            <RetryNotice message="Couldn't load more." onRetry={list.loadNextPage} />
-          )}
-          {hasItems && footer}
-        </View>
-      }
-      {...flashListProps}
-    />
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        data={items}
+        keyExtractor={getItemId}
+        CellRendererComponent={ListCell}
+        numColumns={isGrid ? gridColumnCount : 1}
+        refreshControl={refreshControl}
+        onEndReached={list.status === 'loaded' ? list.loadNextPage : undefined}
+        onScroll={handleScroll}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[isGrid ? styles.gridContent : styles.content, bottomPadding]}
+        ListHeaderComponent={
+          <View style={fullWidthStyle}>
+            {header}
+            {/* Offline, the banner already explains a failed refresh. */}
+            {hasItems && isOnline && list.status === 'failed' && (
+              <RetryNotice onRetry={list.loadFirstPage} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={<View style={fullWidthStyle}>{renderPlaceholder()}</View>}
+        ListFooterComponent={
+          <View style={fullWidthStyle}>
+            {list.status === 'loadingMore' && <Spinner />}
+            {list.status === 'loadMoreFailed' && (
+              <RetryNotice message="Couldn't load more." onRetry={list.loadNextPage} />
+            )}
+            {hasItems && footer}
+          </View>
+        }
+        {...flashListProps}
+      />
+    </ItemCountContext>
   );
 };
 

@@ -11,3 +11,8 @@ export const useReadEntries = () => {
     [readEntriesByMangaId, writes],
   );
 };
+
+export const useReadMangaIds = () => {
+  const entries = useReadEntries();
+  return useMemo(() => new Set(entries.map((entry) => entry.mangaId)), [entries]);
+};

@@ -15,6 +15,7 @@ export const createAccountService = (dependencies) => {
   const clearLocalData = () => {
     pendingWritesStore.setState({ writes: [] });
     draftsStore.setState({ draftsByMangaId: {} });
+    accountStore.setState({ hasRecoveryCode: false });
     cacheWriter.clearCache();
   };
 
@@ -56,12 +57,14 @@ export const createAccountService = (dependencies) => {
 
   const createRecoveryCode = async () => {
     const { data } = await api.POST('/me/recovery-code');
+    accountStore.setState({ hasRecoveryCode: true });
     return data.recoveryCode;
   };
 
   const restoreAccount = async (recoveryCode) => {
     const { data: credentials } = await api.POST('/account-recoveries', { body: { recoveryCode } });
     switchCredentials(credentials);
+    accountStore.setState({ hasRecoveryCode: true });
   };
 
   const deleteAccount = async () => {

@@ -1,5 +1,8 @@
+import { attemptAsync } from 'es-toolkit';
 import { PENDING_REQUEST_LIST } from '../constants/lists';
 import { mergeManga } from '../stores/cache/recordUpdates';
+
+const NOT_PENDING_CODES = ['request_decided', 'request_not_found'];
 
 const buildRequestOptions = (id, body) => ({ params: { path: { id } }, body });
 
@@ -22,16 +25,22 @@ export const createCatalogService = ({ api, cacheWriter, listLoader }) => {
 
   const deleteManga = (mangaId) => api.DELETE('/admin/manga/{id}', buildRequestOptions(mangaId));
 
-  /** `body` holds the fields of a new manga, or `{ mangaId }` to link an existing one. */
-  const approveRequest = async (requestId, body) => {
-    await api.POST('/admin/title-requests/{id}/approve', buildRequestOptions(requestId, body));
-    listLoader.removeItem(PENDING_REQUEST_LIST.key, requestId);
+  const decideRequest = async (path, requestId, body) => {
+    const [error] = await attemptAsync(() => api.POST(path, buildRequestOptions(requestId, body)));
+    if (!error || NOT_PENDING_CODES.includes(error.code)) {
+      listLoader.removeItem(PENDING_REQUEST_LIST.key, requestId);
+    }
+    if (error) {
+      throw error;
+    }
   };
 
-  const rejectRequest = async (requestId) => {
-    await api.POST('/admin/title-requests/{id}/reject', buildRequestOptions(requestId));
-    listLoader.removeItem(PENDING_REQUEST_LIST.key, requestId);
-  };
+  /** `body` holds the fields of a new manga, or `{ mangaId }` to link an existing one. */
+  const approveRequest = (requestId, body) =>
+    decideRequest('/admin/title-requests/{id}/approve', requestId, body);
+
+  const rejectRequest = (requestId) =>
+    decideRequest('/admin/title-requests/{id}/reject', requestId);
 
   return {
     requestTitle,

@@ -13,7 +13,7 @@ export const syncUserData = ({
     return;
   }
   writeQueue.flushWrites();
-  readListLoader.loadReadList();
+  readListLoader.revalidateReadList();
   pushRegistration.checkPushPermission().catch(logUnexpectedError);
   account.loadMe().then(pushRegistration.syncPushToken).catch(logUnexpectedError);
 };

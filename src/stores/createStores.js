@@ -10,11 +10,12 @@ export const createStores = (storage) => ({
     initialState: {
       credentials: null,
       hasAcceptedRules: false,
+      hasRecoveryCode: false,
       isTokenRejected: false,
       signupErrorCode: null,
       hasPushPermission: null,
     },
-    persistedFields: ['credentials', 'hasAcceptedRules'],
+    persistedFields: ['credentials', 'hasAcceptedRules', 'hasRecoveryCode'],
   }),
 
   pendingWritesStore: createPersistedStore({

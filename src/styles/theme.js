@@ -78,7 +78,7 @@ export const radii = {
   full: 999,
 };
 
-export const sizes = { badge: 24, touchTarget: 44, control: 52, tabBar: 54 };
+export const sizes = { badge: 24, touchTarget: 44, control: 52, tabBar: 54, mask: 68 };
 
 export const coverWidths = { tiny: 34, small: 48, large: 120 };
 

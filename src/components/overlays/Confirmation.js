@@ -1,19 +1,23 @@
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsPressBlocked } from '../../hooks/useIsPressBlocked';
 import { spacing } from '../../styles/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Notice from '../Notice';
 
-/** Sheet content that confirms a destructive action. It stays open if `onConfirm` rejects. */
+/** Sheet content that confirms an irreversible action. It stays open if `onConfirm` rejects. */
 const Confirmation = ({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isDestructive = true,
   onConfirm,
   onClose,
 }) => {
+  // The confirm button can appear exactly where the menu row was.
+  const isPressBlocked = useIsPressBlocked(title, null);
   const confirmAction = useAsyncAction(async () => {
     await onConfirm();
     onClose();
@@ -30,8 +34,9 @@ const Confirmation = ({
       {confirmAction.errorMessage && <Notice message={confirmAction.errorMessage} />}
       <Button
         isLarge
-        isDestructive
+        isDestructive={isDestructive}
         label={confirmLabel}
+        ignoresPresses={isPressBlocked}
         isBusy={confirmAction.isRunning}
         onPress={confirmAction.run}
       />

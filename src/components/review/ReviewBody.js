@@ -1,5 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '../../styles/theme';
 import FadingMask from './FadingMask';
 import ReviewText from './ReviewText';
 import SpoilerMask from './SpoilerMask';
@@ -11,11 +12,16 @@ const ReviewBody = ({ review, hasReadItButton }) => {
     return <SpoilerMask mangaId={review.mangaId} hasReadItButton={hasReadItButton} />;
   }
   return (
-    <View>
+    <View style={wasInitiallyMasked && styles.revealed}>
       <ReviewText text={review.text} />
       {wasInitiallyMasked && <FadingMask />}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Keeps the mask's height, so that Like does not move to where "Read it" was tapped.
+  revealed: { minHeight: sizes.mask, justifyContent: 'center' },
+});
 
 export default ReviewBody;

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { createPhone } from '../../../test/createPhone';
-import { fillField, pressButton, selectTab } from '../../../test/gestures';
+import { fillField, openCompose, pressButton, selectTab } from '../../../test/gestures';
 import { getScrollView } from '../../../test/queries';
 import { renderApp } from '../../../test/renderApp';
 import { createMemoryServer } from '../../../test/server/createMemoryServer.mjs';
@@ -109,4 +109,15 @@ it.each(['journey’s', 'ＥＮＤ'])('finds "Journey\'s End" by "%s"', async (f
   await fillField('Find in my list', filterText);
 
   expect(getTileLabels()).toEqual(["Journey's End"]);
+});
+
+it('links to the draft of a manga that is not in the list', async () => {
+  await openMine();
+  await openCompose('Pluto');
+  await fillField('Review', 'Half a thought');
+  await openMine();
+
+  await pressButton(/Open draft/);
+
+  expect(screen.getByLabelText('Review')).toHaveDisplayValue('Half a thought');
 });

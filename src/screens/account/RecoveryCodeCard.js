@@ -4,13 +4,18 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import HalftonePanel from '../../components/HalftonePanel';
 import Notice from '../../components/Notice';
+import ConfirmationSheet from '../../components/overlays/ConfirmationSheet';
 import SectionLabel from '../../components/SectionLabel';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
+import { useSheet } from '../../hooks/useSheet';
+import { useAccountStore } from '../../hooks/useStores';
 
 const RecoveryCodeCard = () => {
   const { account, clipboard, showToast } = useServices();
   const [recoveryCode, setRecoveryCode] = useState(null);
+  const hasRecoveryCode = useAccountStore((state) => state.hasRecoveryCode);
+  const replaceSheet = useSheet();
 
   const createCodeAction = useAsyncAction(async () => {
     setRecoveryCode(await account.createRecoveryCode());
@@ -52,11 +57,19 @@ const RecoveryCodeCard = () => {
           isLarge
           variant="primary"
           icon="key-outline"
-          label="Make a code"
+          label={hasRecoveryCode ? 'Make a new code' : 'Make a code'}
           isBusy={createCodeAction.isRunning}
-          onPress={createCodeAction.run}
+          onPress={hasRecoveryCode ? replaceSheet.open : createCodeAction.run}
         />
       )}
+      <ConfirmationSheet
+        sheet={replaceSheet}
+        title="Replace your code?"
+        message="The code you saved stops working, so save the new one before you leave this screen."
+        confirmLabel="Replace code"
+        cancelLabel="Keep my code"
+        onConfirm={createCodeAction.run}
+      />
     </Card>
   );
 };

@@ -8,6 +8,7 @@ import StackHeader from '../../components/layout/StackHeader';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import Notice from '../../components/Notice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useReadMangaIds } from '../../hooks/useReadEntries';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/theme';
 import { formatQuantity } from '../../utils/text';
@@ -23,9 +24,10 @@ const describeImport = (addedCount) =>
 const ImportPreviewScreen = ({ navigation, route }) => {
   const { preview } = route.params;
   const { listTransfer, showToast } = useServices();
+  const readMangaIds = useReadMangaIds();
   const rows = useMemo(() => buildPreviewRows(preview), [preview]);
   const [selectedIds, setSelectedIds] = useState(() =>
-    preview.matchedManga.map((manga) => manga.id),
+    preview.matchedManga.map((manga) => manga.id).filter((id) => !readMangaIds.has(id)),
   );
 
   const toggleManga = (mangaId) => setSelectedIds((ids) => xor(ids, [mangaId]));
@@ -45,7 +47,12 @@ const ImportPreviewScreen = ({ navigation, route }) => {
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={({ item }) => (
-          <PreviewRow row={item} selectedIds={selectedIds} onToggle={toggleManga} />
+          <PreviewRow
+            row={item}
+            selectedIds={selectedIds}
+            readMangaIds={readMangaIds}
+            onToggle={toggleManga}
+          />
         )}
         ListHeaderComponent={<PreviewSummary preview={preview} />}
         contentContainerStyle={styles.list}

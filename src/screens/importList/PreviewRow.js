@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import CheckIndicator from '../../components/CheckIndicator';
 import MangaRow from '../../components/manga/MangaRow';
 import MenuRow from '../../components/MenuRow';
 import SectionLabel from '../../components/SectionLabel';
+import { READ_BADGE } from '../../constants/badges';
 import { LIMITS } from '../../services/api/generated/limits';
 import { spacing } from '../../styles/theme';
 import { sliceCharacters } from '../../utils/text';
 
 /** Renders one row from buildPreviewRows. */
-const PreviewRow = ({ row, selectedIds, onToggle }) => {
+const PreviewRow = ({ row, selectedIds, readMangaIds, onToggle }) => {
   const navigation = useNavigation();
 
   if (row.type === 'label') {
@@ -39,6 +41,14 @@ const PreviewRow = ({ row, selectedIds, onToggle }) => {
           onPress={() => navigation.navigate('TitleRequest', { title })}
         />
       </MenuRow>
+    );
+  }
+
+  if (readMangaIds.has(row.manga.id)) {
+    return (
+      <MangaRow manga={row.manga} style={styles.row}>
+        <Badge {...READ_BADGE} />
+      </MangaRow>
     );
   }
 

@@ -6,7 +6,7 @@ import GridSkeleton from '../../components/states/GridSkeleton';
 import { useServices } from '../../hooks/useServices';
 import { useCacheStore } from '../../hooks/useStores';
 import { useTabReselect } from '../../hooks/useTabReselect';
-import RejectedDraftNotices from './RejectedDraftNotices';
+import UnsentDraftNotices from './UnsentDraftNotices';
 
 const REVIEWED_BADGE = { label: 'reviewed', icon: 'format-quote-close', color: 'accent' };
 const WAITING_BADGE = { label: 'waiting', icon: 'clock-outline', color: 'warning' };
@@ -48,7 +48,7 @@ const ReadListGrid = ({ entries, emptyState }) => {
       list={{ ...listState, items: entries, loadFirstPage: loadReadList }}
       keyExtractor={getMangaId}
       renderItem={renderItem}
-      header={<RejectedDraftNotices />}
+      header={<UnsentDraftNotices />}
       skeleton={<GridSkeleton />}
       emptyState={emptyState}
     />

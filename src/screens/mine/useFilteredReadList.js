@@ -20,7 +20,7 @@ export const useFilteredReadList = (filterText) => {
     () =>
       mangaById &&
       entries.map(({ mangaId }) =>
-        foldText(`${mangaById[mangaId].title} ${mangaById[mangaId].author}`),
+        foldText(`${mangaById[mangaId].title} ${mangaById[mangaId].author}`).replace(/\s/g, ''),
       ),
     [entries, mangaById],
   );

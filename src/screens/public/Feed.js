@@ -11,6 +11,7 @@ import { useReviews } from '../../hooks/useReviews';
 import { useSheet } from '../../hooks/useSheet';
 import { useTabReselect } from '../../hooks/useTabReselect';
 import FeedCard from './FeedCard';
+import PressGuard from './PressGuard';
 
 const NO_REVIEWS = {
   icon: 'comment-quote-outline',
@@ -38,7 +39,8 @@ const Feed = ({ isReadTitlesOnly }) => {
   );
 
   return (
-    <>
+    // A reload can move another title's "Read it" under the user's finger.
+    <PressGuard contentKey={list.items[0]?.id}>
       <PagedList
         ref={listRef}
         list={list}
@@ -49,7 +51,7 @@ const Feed = ({ isReadTitlesOnly }) => {
         emptyState={<EmptyState {...(isReadTitlesOnly ? NO_READ_TITLE_REVIEWS : NO_REVIEWS)} />}
       />
       <ReviewMenuSheet sheet={menuSheet} />
-    </>
+    </PressGuard>
   );
 };
 

@@ -13,8 +13,9 @@ const completeReadList = (cache, listedMangaIds) => {
   return { ...removeReadEntries(cache, unlistedMangaIds), isReadListComplete: true };
 };
 
-export const createReadListLoader = ({ api, cacheWriter }) => {
+export const createReadListLoader = ({ api, accountStore, cacheStore, cacheWriter }) => {
   let loadCount = 0;
+  let fullyLoadedCredentials = null;
 
   const setHasFailed = (hasReadListFailed) =>
     cacheWriter.applyUpdate((cache) => ({ ...cache, hasReadListFailed }));
@@ -41,9 +42,11 @@ export const createReadListLoader = ({ api, cacheWriter }) => {
   const loadReadList = async () => {
     loadCount += 1;
     const loadNumber = loadCount;
+    fullyLoadedCredentials = null;
     setHasFailed(false);
     try {
       await cacheWriter.fetchAndMerge(loadAllPages, completeReadList);
+      fullyLoadedCredentials = accountStore.getState().credentials;
     } catch (error) {
       logUnexpectedError(error);
       const isLatest = loadNumber === loadCount;
@@ -53,6 +56,16 @@ export const createReadListLoader = ({ api, cacheWriter }) => {
     }
   };
 
+  /** Only this phone adds and removes entries, so a long list that it has loaded whole needs only its newest page. */
+  const revalidateReadList = () => {
+    const entryCount = Object.keys(cacheStore.getState().readEntriesByMangaId).length;
+    const isFullyLoaded = fullyLoadedCredentials === accountStore.getState().credentials;
+    if (isFullyLoaded && entryCount > READ_LIST_PAGE_SIZE) {
+      return loadPage(null).catch(logUnexpectedError);
+    }
+    return loadReadList();
+  };
+
   /** Loads one manga with the user's entry for it. */
   const loadMangaDetail = (mangaId) =>
     cacheWriter.fetchAndMerge(
@@ -60,5 +73,5 @@ export const createReadListLoader = ({ api, cacheWriter }) => {
       (cache, { data }) => mergeMangaDetail(cache, data),
     );
 
-  return { loadReadList, loadMangaDetail };
+  return { loadReadList, revalidateReadList, loadMangaDetail };
 };

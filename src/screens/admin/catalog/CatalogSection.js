@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import SearchField from '../../../components/form/SearchField';
 import Icon from '../../../components/Icon';
@@ -8,7 +9,7 @@ import MangaRow from '../../../components/manga/MangaRow';
 import PagedList from '../../../components/PagedList';
 import EmptyState from '../../../components/states/EmptyState';
 import RowListSkeleton from '../../../components/states/RowListSkeleton';
-import { defineSearchList } from '../../../constants/lists';
+import { defineSearchList, PAGE_SIZE } from '../../../constants/lists';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useRefocusListener } from '../../../hooks/useRefocusListener';
 import { useSearchText } from '../../../hooks/useSearchText';
@@ -37,6 +38,13 @@ const CatalogSection = () => {
       <PagedList
         list={list}
         renderItem={renderItem}
+        footer={
+          list.items.length === PAGE_SIZE && (
+            <AppText variant="caption" color="textMuted" isCentered>
+              These are the first {PAGE_SIZE}. Search to find any other title.
+            </AppText>
+          )
+        }
         skeleton={<RowListSkeleton />}
         emptyState={
           <EmptyState

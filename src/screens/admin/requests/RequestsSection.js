@@ -3,7 +3,6 @@ import PagedList from '../../../components/PagedList';
 import CardListSkeleton from '../../../components/states/CardListSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
 import { PENDING_REQUEST_LIST } from '../../../constants/lists';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useServices } from '../../../hooks/useServices';
 import { useSheet } from '../../../hooks/useSheet';
@@ -13,29 +12,42 @@ import RequestCard from './RequestCard';
 const RequestsSection = ({ onChange }) => {
   const { catalog, showToast } = useServices();
   const list = usePagedList(PENDING_REQUEST_LIST);
-  const rejectSheet = useSheet();
+  const decisionSheet = useSheet();
 
-  const linkMangaAction = useAsyncAction(
-    async (request, manga) => {
-      await catalog.approveRequest(request.id, { mangaId: manga.id });
-      showToast({ message: `Linked to ${manga.title}` });
-      onChange();
-    },
-    { showsErrorToast: true },
-  );
+  const confirmDecision = ({ decideRequest, successMessage, ...confirmationProps }) =>
+    decisionSheet.open({
+      ...confirmationProps,
+      onConfirm: async () => {
+        await decideRequest().finally(onChange);
+        showToast({ message: successMessage });
+      },
+    });
 
-  const rejectRequest = async () => {
-    await catalog.rejectRequest(rejectSheet.subject.id);
-    showToast({ message: 'Request rejected' });
-    onChange();
-  };
+  const confirmLink = (request, manga) =>
+    confirmDecision({
+      title: 'Link this request?',
+      message: `The reader who asked for “${request.title}” will be pointed to ${manga.title}.`,
+      confirmLabel: 'Link request',
+      isDestructive: false,
+      decideRequest: () => catalog.approveRequest(request.id, { mangaId: manga.id }),
+      successMessage: 'Request linked',
+    });
+
+  const confirmRejection = (request) =>
+    confirmDecision({
+      title: 'Reject this request?',
+      message: `“${request.title}” will show as rejected to the reader who asked for it.`,
+      confirmLabel: 'Reject request',
+      decideRequest: () => catalog.rejectRequest(request.id),
+      successMessage: 'Request rejected',
+    });
 
   return (
     <>
       <PagedList
         list={list}
         renderItem={({ item }) => (
-          <RequestCard request={item} onLink={linkMangaAction.run} onReject={rejectSheet.open} />
+          <RequestCard request={item} onLink={confirmLink} onReject={confirmRejection} />
         )}
         skeleton={<CardListSkeleton />}
         emptyState={
@@ -46,13 +58,7 @@ const RequestsSection = ({ onChange }) => {
           />
         }
       />
-      <ConfirmationSheet
-        sheet={rejectSheet}
-        title="Reject this request?"
-        message={`“${rejectSheet.subject?.title}” will show as rejected to the reader who asked for it.`}
-        confirmLabel="Reject request"
-        onConfirm={rejectRequest}
-      />
+      <ConfirmationSheet sheet={decisionSheet} {...decisionSheet.subject} />
     </>
   );
 };

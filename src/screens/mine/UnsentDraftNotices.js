@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Notice from '../../components/Notice';
+import { useReadMangaIds } from '../../hooks/useReadEntries';
 import { useDraftsStore } from '../../hooks/useStores';
 import { spacing } from '../../styles/theme';
 
-const selectRejectedDrafts = (state) =>
-  Object.values(state.draftsByMangaId).filter((draft) => draft.errorCode);
-
-/** Links to each review that could not be sent, since its manga may not be in the list. */
-const RejectedDraftNotices = () => {
+/** Links to each draft that failed to send or whose manga has no cover in the list. */
+const UnsentDraftNotices = () => {
   const navigation = useNavigation();
-  const drafts = useDraftsStore(selectRejectedDrafts);
+  const readMangaIds = useReadMangaIds();
+  // Selecting the manga and not the drafts avoids a render on each keystroke in Compose.
+  const mangaList = useDraftsStore((state) =>
+    Object.values(state.draftsByMangaId)
+      .filter((draft) => draft.errorCode || !readMangaIds.has(draft.manga.id))
+      .map((draft) => draft.manga),
+  );
 
-  return drafts.map(({ manga }) => (
+  return mangaList.map((manga) => (
     <Notice
       key={manga.id}
       icon="file-document-edit-outline"
@@ -31,4 +35,4 @@ const styles = StyleSheet.create({
   notice: { marginBottom: spacing.md },
 });
 
-export default RejectedDraftNotices;
+export default UnsentDraftNotices;
