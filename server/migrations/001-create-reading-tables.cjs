@@ -47,6 +47,8 @@ module.exports = {
         manga_id uuid NOT NULL REFERENCES manga ON DELETE CASCADE,
         author_nickname text NOT NULL,
         text text CHECK (char_length(text) BETWEEN 1 AND 1000),
+        -- Moderation search scans this copy; ILIKE spends most of its time lowercasing each row.
+        search_text text GENERATED ALWAYS AS (lower(author_nickname || chr(10) || text)) STORED,
         like_count integer NOT NULL DEFAULT 0 CHECK (like_count >= 0),
         deleted boolean NOT NULL DEFAULT false,
         removed_text_hash text,
@@ -57,7 +59,7 @@ module.exports = {
       CREATE UNIQUE INDEX reviews_one_per_title ON reviews (user_id, manga_id) WHERE NOT deleted;
       CREATE INDEX reviews_by_time ON reviews (created_at DESC, id DESC) WHERE NOT deleted;
       CREATE INDEX reviews_by_manga ON reviews (manga_id, created_at DESC, id DESC)
-        WHERE NOT deleted;
+        INCLUDE (user_id) WHERE NOT deleted;
       CREATE INDEX reviews_user_id ON reviews (user_id);
       CREATE INDEX reviews_manga_id ON reviews (manga_id);
 

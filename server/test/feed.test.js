@@ -64,6 +64,19 @@ describe('GET /reviews', () => {
     expect(reviews).toMatchObject([{ id: review.id, masked: false }]);
   });
 
+  it('merges the newest reviews of several titles for filter=read', async () => {
+    const titles = await createMany(5, () => createManga());
+    await Promise.all(titles.map((manga) => createReadEntry({ user: viewer, manga })));
+    const titleIndexes = [0, 1, 2, 3, 4, 0, 1, 0];
+    const reviews = await createMany(titleIndexes.length, (index) =>
+      createReview({ manga: titles[titleIndexes[index]], createdAt: new Date(2026, 0, index + 1) }),
+    );
+
+    const page = await listItems(client, '/reviews?filter=read&limit=3');
+
+    expect(page.map((review) => review.id)).toEqual([reviews[7].id, reviews[6].id, reviews[5].id]);
+  });
+
   it.each([',', '%2C', '&ids='])(
     'returns only the reviews in ids separated by "%s"',
     async (separator) => {

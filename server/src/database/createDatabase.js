@@ -1,5 +1,6 @@
 import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
+import { preparingDriver } from './preparedStatements.js';
 
 export const CONNECTION_TIMEOUT_MS = 3000;
 const POOL_ACQUIRE_TIMEOUT_MS = 8000;
@@ -11,6 +12,7 @@ export const createDatabase = (databaseUrl, { queryTimeoutMs } = {}) => {
     logging: false,
     define: { underscored: true, updatedAt: false },
     pool: { max: POOL_SIZE, acquire: POOL_ACQUIRE_TIMEOUT_MS },
+    dialectModule: preparingDriver,
     dialectOptions: {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: queryTimeoutMs,

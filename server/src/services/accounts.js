@@ -1,9 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { lockRows, runUserTransaction } from '../database/locks.js';
+import { markPrepared } from '../database/preparedStatements.js';
+import { selectRows } from '../database/selectRows.js';
 import { createBannedError, createNotFoundError } from '../errors.js';
 import { hashText } from '../utils/hashText.js';
 
 const TOKEN_BYTE_COUNT = 32;
+
+// This query precedes every request, and findOne spends more time building it than running it.
+const SELECT_USER_BY_TOKEN = markPrepared(`
+  SELECT id, nickname, role, banned, token_hash AS "tokenHash", push_token AS "pushToken",
+    notify_likes AS "notifyLikes", created_at AS "createdAt"
+  FROM users WHERE token_hash = $tokenHash`);
 
 export const generateToken = () => randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
 
@@ -13,8 +21,10 @@ export const createAccount = async (database) => {
   return { id: user.id, token };
 };
 
-export const findUserByToken = (database, token) =>
-  database.User.findOne({ where: { tokenHash: hashText(token) }, raw: true });
+export const findUserByToken = async (database, token) => {
+  const [user] = await selectRows(database, SELECT_USER_BY_TOKEN, { tokenHash: hashText(token) });
+  return user;
+};
 
 /** Sets the nickname of a locked `user` and its copy on each of their reviews. */
 export const setNickname = async (database, user, nickname, transaction) => {

@@ -2,7 +2,7 @@
 import { buildPage } from '../database/paging.js';
 import { selectRows } from '../database/selectRows.js';
 import { escapeLikePattern, getDisplayName, isUuid } from '../utils/text.js';
-import { CAN_VIEW_TEXT, CARD_COLUMNS, PAGE_CLAUSES } from './visibleReviews.js';
+import { buildPageClauses, CAN_VIEW_TEXT, CARD_COLUMNS } from './visibleReviews.js';
 
 const SELECT_REVIEWS = `
   SELECT
@@ -39,15 +39,14 @@ const buildQueryCondition = (query) => {
     return 'review.user_id = $query';
   }
   return `(
-    review.text ILIKE $pattern
-    OR review.author_nickname ILIKE $pattern
+    review.search_text LIKE lower($pattern)
     OR (review.author_nickname = '' AND $placeholderName ILIKE $pattern)
   )`;
 };
 
 export const searchReviews = async (database, operatorId, { query, reported }, pageQuery) => {
   const sql = `${SELECT_REVIEWS}
-    AND ${buildReportCondition(reported)} AND ${buildQueryCondition(query)} ${PAGE_CLAUSES}`;
+    AND ${buildReportCondition(reported)} AND ${buildQueryCondition(query)} ${buildPageClauses(pageQuery.limit)}`;
   const rows = await selectRows(database, sql, {
     viewerId: operatorId,
     query,

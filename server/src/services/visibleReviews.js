@@ -1,6 +1,7 @@
 // The masking rule. Every review that a reader route returns is selected here, and PostgreSQL
 // returns its text only to its author or to a viewer who has a read entry for its manga.
 import { buildPage } from '../database/paging.js';
+import { buildLimitClause, markPrepared } from '../database/preparedStatements.js';
 import { selectRows } from '../database/selectRows.js';
 import { createNotFoundError } from '../errors.js';
 
@@ -22,10 +23,11 @@ export const CARD_COLUMNS = `
   review.created_at AS "createdAt",
   review.edited_at AS "editedAt"`;
 
-export const PAGE_CLAUSES = `
-  AND (review.created_at, review.id) < ($before, $beforeId)
-  ORDER BY review.created_at DESC, review.id DESC
-  LIMIT $limit + 1`;
+const IS_BEFORE_CURSOR = '(review.created_at, review.id) < ($before, $beforeId)';
+const ORDER_BY_NEWEST = 'ORDER BY review.created_at DESC, review.id DESC';
+
+export const buildPageClauses = (limit) =>
+  `AND ${IS_BEFORE_CURSOR} ${ORDER_BY_NEWEST} ${buildLimitClause(limit + 1)}`;
 
 const IS_LISTED = `
   NOT review.deleted
@@ -37,30 +39,36 @@ const SELECT_VISIBLE_REVIEWS = `
   JOIN manga ON manga.id = review.manga_id
   WHERE ${IS_LISTED}`;
 
-// Reads one page from each read title's index range. Filtering the whole feed instead scans every
-// review when the viewer's titles have few.
-const SELECT_READ_TITLE_REVIEW_IDS = `
-  SELECT newest.id
-  FROM read_entries entry
-  CROSS JOIN LATERAL (
-    SELECT review.id, review.created_at
-    FROM reviews review
-    WHERE review.manga_id = entry.manga_id AND ${IS_LISTED} ${PAGE_CLAUSES}
-  ) newest
-  WHERE entry.user_id = $viewerId
-  ORDER BY newest.created_at DESC, newest.id DESC
-  LIMIT $limit + 1`;
+const SELECT_ENTRY_REVIEWS = `
+  SELECT review.id, review.created_at
+  FROM reviews review
+  WHERE review.manga_id = entry.manga_id AND ${IS_LISTED} AND ${IS_BEFORE_CURSOR}
+  ${ORDER_BY_NEWEST}`;
+
+// Filtering the whole feed scans every review when the viewer's titles have few. The n newest
+// reviews belong to the n most recently reviewed titles, so only those titles' pages are merged.
+const buildReadTitleCondition = (limitClause) => `review.id = ANY(ARRAY(
+  WITH recently_reviewed AS (
+    SELECT entry.manga_id
+    FROM read_entries entry, LATERAL (${SELECT_ENTRY_REVIEWS} LIMIT 1) review
+    WHERE entry.user_id = $viewerId
+    ${ORDER_BY_NEWEST} ${limitClause}
+  )
+  SELECT review.id
+  FROM recently_reviewed entry, LATERAL (${SELECT_ENTRY_REVIEWS} ${limitClause}) review
+  ${ORDER_BY_NEWEST} ${limitClause}
+))`;
 
 const selectPage = async (database, condition, bind) => {
-  const sql = `${SELECT_VISIBLE_REVIEWS} AND ${condition} ${PAGE_CLAUSES}`;
-  return buildPage(await selectRows(database, sql, bind), bind.limit);
+  const sql = `${SELECT_VISIBLE_REVIEWS} AND ${condition} ${buildPageClauses(bind.limit)}`;
+  return buildPage(await selectRows(database, markPrepared(sql), bind), bind.limit);
 };
 
 export const listAllReviews = (database, viewerId, pageQuery) =>
   selectPage(database, 'true', { viewerId, ...pageQuery });
 
 export const listReadTitleReviews = (database, viewerId, pageQuery) =>
-  selectPage(database, `review.id IN (${SELECT_READ_TITLE_REVIEW_IDS})`, {
+  selectPage(database, buildReadTitleCondition(buildLimitClause(pageQuery.limit + 1)), {
     viewerId,
     ...pageQuery,
   });
