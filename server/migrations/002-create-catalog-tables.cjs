@@ -10,7 +10,7 @@ module.exports = {
         grams text[] COLLATE "C" NOT NULL,
         PRIMARY KEY (manga_id, position)
       );
-      CREATE INDEX search_terms_by_prefix ON search_terms (term);
+      CREATE INDEX search_terms_by_prefix ON search_terms (term) INCLUDE (manga_id, position);
       CREATE INDEX search_terms_by_suffix ON search_terms (reverse(term));
       CREATE INDEX search_terms_by_gram ON search_terms USING gin (grams);
 

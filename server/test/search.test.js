@@ -1,5 +1,9 @@
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SORTED_MATCH_COUNT } from '../src/search/findDirectMatches.js';
+import { importCatalog } from '../src/services/catalogImport.js';
 import { createClient, listItems } from './support/client.js';
+import { database } from './support/database.js';
 import { createManga, createUser } from './support/factories.js';
 
 let client;
@@ -17,6 +21,7 @@ const createTitles = (titles) => Promise.all(titles.map((title) => createManga({
 describe('matching', () => {
   it.each([
     ['one character', 'v', 'Vagabond'],
+    ['two letters inside the title', 'ab', 'Vagabond'],
     ['one kanji inside the title', '魂', '銀魂'],
     ['another letter case', 'VAGABOND', 'Vagabond'],
     ['no accent', 'poke', 'Pokémon'],
@@ -100,6 +105,37 @@ describe('ranking', () => {
     expect(await searchTitles('blue')).toEqual(['Blue Exorcist', 'Blue Box', 'Blue Period']);
   });
 
+  it('orders an exact main title before an exact keyword with equal readerCount', async () => {
+    await createManga({ title: 'Cherish', keywords: ['Happiness'] });
+    await createManga({ title: 'Happiness' });
+
+    expect(await searchTitles('happiness')).toEqual(['Happiness', 'Cherish']);
+  });
+
+  it('orders an exact keyword before an exact main title with a lower readerCount', async () => {
+    await createManga({ title: 'Kimetsu no Yaiba', keywords: ['Demon Slayer'], readerCount: 1 });
+    await createManga({ title: 'Demon Slayer' });
+
+    expect(await searchTitles('demon slayer')).toEqual(['Kimetsu no Yaiba', 'Demon Slayer']);
+  });
+
+  it.each([
+    ['prefix', 'blue'],
+    ['word', 'box'],
+  ])('finds the most read of too many %s matches to sort', async (description, query) => {
+    const rows = range(MAX_SORTED_MATCH_COUNT).map((index) => ({
+      title: `Blue Box ${index}`,
+      author: '',
+    }));
+    await importCatalog(database, rows);
+    await createManga({ title: 'Blue Box Zero', readerCount: 1 });
+    await createManga({ title: 'Monster', readerCount: 2 });
+
+    const [firstTitle] = await searchTitles(query);
+
+    expect(firstTitle).toBe('Blue Box Zero');
+  });
+
   it('applies limit across the kinds of match', async () => {
     await createTitles(['Blue', 'Blue Box', 'Blue Period', 'Grand Blue']);
 
@@ -132,6 +168,12 @@ describe('typos', () => {
 
   it.each(['Dorohedoro', 'Chainsaw Wizard', 'nxn'])('returns nothing for "%s"', async (query) => {
     expect(await searchTitles(query)).toEqual([]);
+  });
+
+  it('names no keyword when the main title is equally close', async () => {
+    await createManga({ title: 'Clannad', keywords: ['CLANNAD'] });
+
+    expect(await searchManga('clanqad')).toMatchObject([{ matchedKeyword: null }]);
   });
 
   it('adds no typo match to a direct match', async () => {

@@ -1,5 +1,6 @@
 import measureEditDistance from 'damerau-levenshtein';
 import { orderBy, uniqBy } from 'es-toolkit';
+import { markPrepared } from '../database/preparedStatements.js';
 import { selectRows } from '../database/selectRows.js';
 import { MANGA_COLUMNS } from './searchTerms.js';
 
@@ -10,22 +11,25 @@ const MIN_LENGTH_FOR_PREFIX_MATCH = 7;
 
 // A term with a typo shares a long prefix or a long suffix with the intended name, so that name is
 // one of its neighbors in the forward index or in the reversed index.
-const SELECT_NEIGHBORS = `
-  SELECT ${MANGA_COLUMNS}, term, manga.keywords[position] AS "matchedKeyword"
+// An edit adds at most one character that the name lacks, which excludes most neighbors cheaply.
+const SELECT_NEIGHBORS = markPrepared(`
+  SELECT ${MANGA_COLUMNS}, term, position, manga.keywords[position] AS "matchedKeyword"
   FROM (
     (SELECT manga_id, position, term FROM search_terms
-      WHERE term < $term ORDER BY term DESC LIMIT $count)
+      WHERE term < $term ORDER BY term DESC LIMIT ${NEIGHBOR_COUNT})
     UNION ALL
     (SELECT manga_id, position, term FROM search_terms
-      WHERE term > $term ORDER BY term LIMIT $count)
+      WHERE term > $term ORDER BY term LIMIT ${NEIGHBOR_COUNT})
     UNION ALL
     (SELECT manga_id, position, term FROM search_terms
-      WHERE reverse(term) < reverse($term) ORDER BY reverse(term) DESC LIMIT $count)
+      WHERE reverse(term) < reverse($term) ORDER BY reverse(term) DESC LIMIT ${NEIGHBOR_COUNT})
     UNION ALL
     (SELECT manga_id, position, term FROM search_terms
-      WHERE reverse(term) > reverse($term) ORDER BY reverse(term) LIMIT $count)
+      WHERE reverse(term) > reverse($term) ORDER BY reverse(term) LIMIT ${NEIGHBOR_COUNT})
   ) neighbor
-  JOIN manga ON manga.id = manga_id`;
+  JOIN manga ON manga.id = manga_id
+  WHERE char_length(term) >= char_length($term) - $maxEditCount
+    AND char_length(translate($term, left(term, char_length($term) + $maxEditCount), '')) <= $maxEditCount`);
 
 const countEdits = (source, target) => measureEditDistance(source, target).steps;
 
@@ -40,10 +44,14 @@ export const findTypoMatches = async (database, term, limit) => {
   }
   const maxEditCount = term.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
 
-  const neighbors = await selectRows(database, SELECT_NEIGHBORS, { term, count: NEIGHBOR_COUNT });
+  const neighbors = await selectRows(database, SELECT_NEIGHBORS, { term, maxEditCount });
   const matches = neighbors
     .map((neighbor) => ({ ...neighbor, editCount: countEdits(term, neighbor.term) }))
     .filter((match) => match.editCount <= maxEditCount || isOneEditFromPrefix(term, match.term));
-  const rankedMatches = orderBy(matches, ['editCount', 'readerCount'], ['asc', 'desc']);
+  const rankedMatches = orderBy(
+    matches,
+    ['editCount', 'readerCount', 'position'],
+    ['asc', 'desc', 'asc'],
+  );
   return uniqBy(rankedMatches, (match) => match.id).slice(0, limit);
 };

@@ -5,6 +5,8 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const VARIATION_SELECTORS = /\p{Variation_Selector}/gu;
 const WORDS = /[\p{L}\p{N}\p{M}]+/gu;
 const SYMBOLS = /[^\p{L}\p{N}\p{M}\s]+/gu;
+// The lookahead lets matches overlap.
+const GRAMS = /(?=([a-z]{3}|[^a-z ]))/gu;
 // NFKC can expand one character to 18, and a B-tree entry holds about 2,700 bytes.
 const MAX_TERM_LENGTH = 300;
 
@@ -29,15 +31,9 @@ export const extractWords = (text) => foldText(text).match(WORDS) ?? extractSymb
 export const normalizeTerm = (text) =>
   [...extractWords(text).join('')].slice(0, MAX_TERM_LENGTH).join('');
 
-const extractBigrams = (word) => {
-  const characters = [...word];
-  return characters.slice(1).map((character, index) => characters[index] + character);
-};
-
-/** Returns every substring of one or two characters, as stored in the index. */
-export const buildIndexGrams = (words) =>
-  uniq(words.flatMap((word) => [...word, ...extractBigrams(word)]));
-
-/** Returns the grams that an index row must have in order to contain all `words`. */
-export const buildQueryGrams = (words) =>
-  uniq(words.flatMap((word) => ([...word].length === 1 ? [word] : extractBigrams(word))));
+/**
+ * Returns the index keys of `words`: each run of three letters from a to z, and each other
+ * character. A text that contains a word has all of that word's keys.
+ */
+export const extractGrams = (words) =>
+  uniq(Array.from(words.join(' ').matchAll(GRAMS), ([, gram]) => gram));

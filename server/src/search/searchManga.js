@@ -1,28 +1,8 @@
-import { uniqBy } from 'es-toolkit';
 import { selectRows } from '../database/selectRows.js';
-import { escapeLikePattern } from '../utils/text.js';
+import { findDirectMatches } from './findDirectMatches.js';
 import { findTypoMatches } from './findTypoMatches.js';
-import { buildQueryGrams, extractWords, normalizeTerm } from './normalization.js';
-import { MANGA_COLUMNS } from './searchTerms.js';
-
-const ORDER_BY_POPULARITY = 'ORDER BY manga.reader_count DESC, char_length(manga.title), manga.id';
-
-// In ranking order: the whole name, a prefix of it, then all words anywhere in the name or author.
-const MATCH_CONDITIONS = [
-  'term = $term',
-  'term LIKE $prefixPattern',
-  'grams @> $grams AND search_text LIKE ALL ($wordPatterns)',
-];
-
-// Position 0 is the main title. PostgreSQL arrays start at 1, so keywords[0] is null.
-const buildMatchQuery = (condition) => `
-  SELECT ${MANGA_COLUMNS}, manga.keywords[(
-    SELECT min(position) FROM search_terms WHERE manga_id = manga.id AND ${condition}
-  )] AS "matchedKeyword"
-  FROM manga
-  WHERE manga.id IN (SELECT manga_id FROM search_terms WHERE ${condition})
-  ${ORDER_BY_POPULARITY}
-  LIMIT $limit`;
+import { extractWords, normalizeTerm } from './normalization.js';
+import { MANGA_COLUMNS, ORDER_BY_POPULARITY } from './searchTerms.js';
 
 const listMostReadManga = (database, limit) =>
   selectRows(database, `SELECT ${MANGA_COLUMNS} FROM manga ${ORDER_BY_POPULARITY} LIMIT $limit`, {
@@ -38,23 +18,6 @@ export const searchManga = async (database, query, limit) => {
   if (term === '') {
     return [];
   }
-
-  const words = extractWords(query);
-  const bind = {
-    term,
-    prefixPattern: `${escapeLikePattern(term)}%`,
-    grams: buildQueryGrams(words),
-    wordPatterns: words.map((word) => `%${escapeLikePattern(word)}%`),
-    limit,
-  };
-
-  let matches = [];
-  for (const condition of MATCH_CONDITIONS) {
-    const rows = await selectRows(database, buildMatchQuery(condition), bind);
-    matches = uniqBy([...matches, ...rows], (manga) => manga.id);
-    if (matches.length >= limit) {
-      return matches.slice(0, limit);
-    }
-  }
+  const matches = await findDirectMatches(database, { term, words: extractWords(query) }, limit);
   return matches.length > 0 ? matches : findTypoMatches(database, term, limit);
 };

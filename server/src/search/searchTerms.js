@@ -1,5 +1,5 @@
 import { selectRows } from '../database/selectRows.js';
-import { buildIndexGrams, extractSymbols, normalizeTerm } from './normalization.js';
+import { extractGrams, extractSymbols, normalizeTerm } from './normalization.js';
 
 export const MANGA_COLUMNS = `
   manga.id,
@@ -7,6 +7,9 @@ export const MANGA_COLUMNS = `
   manga.author,
   manga.cover_url AS "coverUrl",
   manga.reader_count AS "readerCount"`;
+
+export const ORDER_BY_POPULARITY =
+  'ORDER BY manga.reader_count DESC, char_length(manga.title), manga.id';
 
 const INSERT_SEARCH_TERMS = `
   INSERT INTO search_terms (manga_id, position, term, search_text, grams)
@@ -18,7 +21,7 @@ const buildSearchTerms = (manga) =>
     const term = normalizeTerm(name);
     const parts = [term, normalizeTerm(manga.author), ...extractSymbols(name)];
     const searchText = parts.join(' ');
-    return { mangaId: manga.id, position, term, searchText, grams: buildIndexGrams(parts) };
+    return { mangaId: manga.id, position, term, searchText, grams: extractGrams(parts) };
   });
 
 export const replaceSearchTerms = async (database, mangaList, transaction) => {
