@@ -16,9 +16,11 @@ beforeEach(async () => {
 const previewFile = (content) =>
   client.post('/import-previews').attach('file', Buffer.from(content), 'list');
 
+const buildXmlWithContent = (content) => `<myanimelist>${content}</myanimelist>`;
+
 const buildXmlWithTitleMarkup = (markup, rowCount = 1) => {
   const entry = `<manga><manga_title>${markup}</manga_title><my_status>2</my_status></manga>`;
-  return `<myanimelist>${entry.repeat(rowCount)}</myanimelist>`;
+  return buildXmlWithContent(entry.repeat(rowCount));
 };
 
 describe('a MyAnimeList export', () => {
@@ -111,6 +113,12 @@ describe('a refused list', () => {
     ['truncated gzip data', 'damaged_file', gzipSync(VALID_XML).subarray(0, 30)],
     ['XML of another kind', 'damaged_file', '<html></html>'],
     ['elements inside a title', 'damaged_file', buildXmlWithTitleMarkup('<manga>A</manga>')],
+    [
+      'XML with 21 levels',
+      'damaged_file',
+      buildXmlWithContent('<a>'.repeat(20) + '</a>'.repeat(20)),
+    ],
+    ['an XML tag of 2 MB', 'damaged_file', buildXmlWithContent(`<a${' b=""'.repeat(400_000)}/>`)],
     ['a title with NUL', 'damaged_file', 'title\nMon\0ster'],
     ['a title of 2,001 characters', 'damaged_file', `title\n${'a'.repeat(2001)}`],
     ['101 CSV columns', 'damaged_file', `title,${[...Array(100).keys()].join()}\nMonster`],

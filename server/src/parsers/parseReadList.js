@@ -76,5 +76,5 @@ export const parseReadListFile = async (bytes) => {
     return buildReadList([]);
   }
   const isXml = text.trimStart().startsWith('<');
-  return buildReadList(isXml ? parseMyAnimeListExport(text) : parseCsvExport(text));
+  return buildReadList(isXml ? await parseMyAnimeListExport(text) : parseCsvExport(text));
 };
