@@ -41,6 +41,7 @@ module.exports = {
       CREATE INDEX read_entries_by_user ON read_entries (user_id, updated_at DESC, manga_id DESC);
       CREATE INDEX read_entries_by_manga ON read_entries (manga_id);
 
+      -- Free space in each page lets a like or a rename update a row without updating its indexes.
       CREATE TABLE reviews (
         id uuid PRIMARY KEY,
         user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -55,7 +56,7 @@ module.exports = {
         created_at timestamptz(3) NOT NULL,
         edited_at timestamptz(3),
         CHECK (deleted = (text IS NULL))
-      );
+      ) WITH (fillfactor = 90);
       CREATE UNIQUE INDEX reviews_one_per_title ON reviews (user_id, manga_id) WHERE NOT deleted;
       CREATE INDEX reviews_by_time ON reviews (created_at DESC, id DESC) WHERE NOT deleted;
       CREATE INDEX reviews_by_manga ON reviews (manga_id, created_at DESC, id DESC)

@@ -8,7 +8,7 @@ module.exports = {
         term text COLLATE "C" NOT NULL,
         search_text text COLLATE "C" NOT NULL,
         grams text[] COLLATE "C" NOT NULL,
-        PRIMARY KEY (manga_id, position)
+        PRIMARY KEY (manga_id, position) INCLUDE (term)
       );
       CREATE INDEX search_terms_by_prefix ON search_terms (term) INCLUDE (manga_id, position);
       CREATE INDEX search_terms_by_suffix ON search_terms (reverse(term));

@@ -33,9 +33,20 @@ const SELECT_NEIGHBORS = markPrepared(`
 
 const countEdits = (source, target) => measureEditDistance(source, target).steps;
 
-const isOneEditFromPrefix = (term, name) =>
-  term.length >= MIN_LENGTH_FOR_PREFIX_MATCH &&
-  [-1, 0, 1].some((offset) => countEdits(term, name.slice(0, term.length + offset)) <= 1);
+// A single edit is at the first differing character, so four corrections cover every case.
+const isOneEditFromPrefix = (term, name) => {
+  if (term.length < MIN_LENGTH_FOR_PREFIX_MATCH) {
+    return false;
+  }
+  const index = term.split('').findIndex((character, offset) => character !== name[offset]);
+  const corrections = [
+    term.slice(index + 1),
+    name.charAt(index) + term.slice(index),
+    name.charAt(index) + term.slice(index + 1),
+    term.charAt(index + 1) + term.charAt(index) + term.slice(index + 2),
+  ];
+  return corrections.some((correction) => name.startsWith(correction, index));
+};
 
 /** Returns the manga whose title or keyword is `term` with a small typo, closest first. */
 export const findTypoMatches = async (database, term, limit) => {
