@@ -120,7 +120,7 @@ paths:
           description: Returns these reviews in one page; the other parameters are ignored.
           explode: false
           allowReserved: true
-          schema: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
+          schema: { $ref: '#/components/schemas/ReviewLookupIds' }
       responses:
         '200': { $ref: '#/components/responses/ReviewPage' }
         default: { $ref: '#/components/responses/Error' }
@@ -232,11 +232,7 @@ paths:
               additionalProperties: false
               properties:
                 text: { $ref: '#/components/schemas/ReviewText' }
-                reviewIds:
-                  description: Masked reviews that the client holds; the response includes them.
-                  type: array
-                  maxItems: 200
-                  items: { $ref: '#/components/schemas/Id' }
+                reviewIds: { $ref: '#/components/schemas/MaskedReviewIds' }
       responses:
         '200':
           description: The entry, and those of `reviewIds` that still exist
@@ -740,7 +736,7 @@ components:
     Id: { type: string, pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
     Timestamp: { type: string, format: date-time }
 
-    # The app's text fields take their limits from the schemas that have `maxLength`.
+    # The app's limits are generated from the schemas that have `maxLength` or `maxItems`.
     Nickname: { type: string, maxLength: 20 }
     ReviewText: { type: string, maxLength: 1000 }
     SearchQuery: { type: string, maxLength: 200, pattern: '^[^\u0000]*$' }
@@ -753,6 +749,12 @@ components:
     MangaKeywords:
       { type: array, maxItems: 30, items: { $ref: '#/components/schemas/MangaKeyword' } }
     CoverUrl: { type: string, nullable: true, maxLength: 2000, pattern: '^https://\S+$' }
+    ReviewLookupIds: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/Id' } }
+    MaskedReviewIds:
+      description: Masked reviews that the client holds; the response includes them.
+      type: array
+      maxItems: 200
+      items: { $ref: '#/components/schemas/Id' }
 
     Cursor:
       type: object

@@ -1,8 +1,7 @@
 import { chunk, difference } from 'es-toolkit';
 import { mergeReviews, removeReadEntries, removeReviews } from '../../stores/cache/recordUpdates';
 import { logUnexpectedError } from '../api/ApiError';
-
-const MAX_IDS_PER_REQUEST = 50;
+import { LIMITS } from '../api/generated/limits';
 
 const mergeBatch = (cache, requestedIds, reviews) => {
   const returnedIds = reviews.map((review) => review.id);
@@ -21,7 +20,9 @@ export const createReviewLoader = ({ api, cacheStore, cacheWriter }) => {
     );
 
   const reloadReviews = (reviewIds) =>
-    Promise.all(chunk(reviewIds, MAX_IDS_PER_REQUEST).map(reloadBatch)).catch(logUnexpectedError);
+    Promise.all(chunk(reviewIds, LIMITS.reviewLookupIds).map(reloadBatch)).catch(
+      logUnexpectedError,
+    );
 
   const reloadCachedReviews = () => reloadReviews(Object.keys(cacheStore.getState().reviewsById));
 

@@ -4,8 +4,7 @@ import {
   mergeReviews,
   removeReadEntries,
 } from '../../stores/cache/recordUpdates';
-
-const MAX_REVIEW_IDS = 200;
+import { LIMITS } from '../api/generated/limits';
 
 const sendLike = async (api, { reviewId, isLiked }) => {
   const method = isLiked ? 'put' : 'delete';
@@ -19,7 +18,7 @@ const findMaskedReviewIds = (cache, mangaId) =>
   Object.values(cache.reviewsById)
     .filter((review) => review.mangaId === mangaId && review.masked)
     .map((review) => review.id)
-    .slice(0, MAX_REVIEW_IDS);
+    .slice(0, LIMITS.maskedReviewIds);
 
 const sendReadEntry = async (api, { manga, text }, currentCache) => {
   const { data } = await api.PUT('/read-entries/{mangaId}', {
