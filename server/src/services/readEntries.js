@@ -53,10 +53,17 @@ export const findReadEntry = async (database, userId, mangaId, transaction) => {
   return readEntryWithReview;
 };
 
+// bulkCreate builds a model instance for each row, which dominates the time of a large import.
+const INSERT_READ_ENTRIES = `
+  INSERT INTO read_entries (user_id, manga_id, source, created_at, updated_at)
+  SELECT $userId, unnest($mangaIds::uuid[]), $source, $createdAt, $createdAt`;
+
 // Locks the manga rows, so it runs after any review write of the transaction.
 const createReadEntries = async (database, { userId, mangaIds, source }, transaction) => {
-  const rows = mangaIds.map((mangaId) => ({ userId, mangaId, source }));
-  await database.ReadEntry.bulkCreate(rows, { returning: false, transaction });
+  await database.sequelize.query(INSERT_READ_ENTRIES, {
+    bind: { userId, mangaIds, source, createdAt: new Date() },
+    transaction,
+  });
   await database.Manga.increment('readerCount', {
     where: { id: mangaIds },
     returning: false,
