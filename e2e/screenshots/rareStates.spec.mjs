@@ -63,3 +63,37 @@ test('linking a request', async ({ openSampleApp, captureScreen }) => {
   await app.pressButton('Link to Delicious in Dungeon');
   await captureScreen('admin-link-request', app.getText('Link this request?'));
 });
+
+test('a small catalog', async ({ openApp, backend, captureScreen }) => {
+  await backend.createManga();
+  await backend.createManga({ title: 'Planetes' });
+  const app = await openApp(await backend.createUser());
+  await app.pressButton('Add');
+  await captureScreen('adding-search-small-catalog', app.getText('In the catalog'));
+});
+
+test("the end of the operator's catalog list", async ({ openSampleApp, captureScreen }) => {
+  const app = await openSampleApp(OPERATOR);
+  await openAdminSection(app, 'Catalog');
+  await app.getButton(/^Monster/).waitFor();
+  await app.scrollBy(10_000);
+  await captureScreen('admin-catalog-end', app.getText(/^These are the first/));
+});
+
+test('replacing a recovery code', async ({ openApp, backend, captureScreen }) => {
+  const app = await openApp(await backend.createUser());
+  await openSettingsItem(app, 'Move to a new phone');
+  await app.pressButton('Make a code');
+  await app.getButton('Copy code').waitFor();
+  await app.pressButton('Back');
+  await app.pressButton('Move to a new phone');
+  await app.pressButton('Make a new code');
+  await captureScreen('sheet-replace-code', app.getText('Replace your code?'));
+});
+
+test('importing a listed title', async ({ openSampleApp, captureScreen }) => {
+  const app = await openSampleApp(READER);
+  await openSettingsItem(app, 'Import a list');
+  await app.chooseFile('list.csv', 'title\nMonster\nPluto\nAkira');
+  await captureScreen('settings-import-preview-listed', app.getButton('Add 1 title'));
+});
