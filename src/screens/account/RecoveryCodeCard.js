@@ -37,7 +37,7 @@ const RecoveryCodeCard = () => {
           variant="code"
           color={recoveryCode ? 'accent' : 'textMuted'}
         >
-          {recoveryCode ?? '••••-••••-••••-••••'}
+          {recoveryCode ?? '···· ···· ···· ····'}
         </AppText>
       </HalftonePanel>
       <AppText variant="caption" color="textMuted">
